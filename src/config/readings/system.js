@@ -1,0 +1,112 @@
+import { CHARGER_STATES, GENERATOR_REASONS } from './states';
+import {
+  ampHours,
+  amps,
+  celsius,
+  each,
+  eachPhase,
+  metresPerSecond,
+  onOff,
+  percent,
+  relay,
+  rpm,
+  seconds,
+  state,
+  text,
+  volts,
+  watts,
+  yesNo,
+} from './types';
+
+const batteryState = state({ 0: 'Idle', 1: 'Charging', 2: 'Discharging' });
+const acSource = state({
+  0: 'Not available',
+  1: 'Grid',
+  2: 'Generator',
+  3: 'Shore',
+  240: 'Not connected',
+});
+const systemState = state({
+  ...CHARGER_STATES,
+  256: 'Discharging',
+  257: 'Sustain',
+  258: 'Recharge',
+  259: 'Scheduled recharge',
+});
+
+/** Most systems have one phase, so L2 and L3 fold away. */
+const acFlow = (root, flow, rank = null) =>
+  eachPhase(phase => ({
+    [`${root}/${phase}/Power`]: watts(
+      `${flow} power ${phase}`,
+      phase === 'L1' ? rank : null,
+    ),
+    [`${root}/${phase}/Current`]: amps(`${flow} current ${phase}`),
+  }));
+
+/** The gateway's own sums, and its copies of the main battery's values. */
+export const system = {
+  '/Dc/Battery/Soc': percent('Battery state of charge', 1),
+  '/Dc/Battery/Voltage': volts('Battery voltage', 2),
+  '/Dc/Battery/Current': amps('Battery current', 3),
+  '/Dc/Battery/Power': watts('Battery power', 4),
+  '/Dc/Battery/TimeToGo': seconds('Battery time to go', 5),
+  '/Dc/Battery/State': batteryState('Battery state', 6),
+  '/Dc/Battery/ConsumedAmphours': ampHours('Battery consumed'),
+  '/Dc/Battery/Temperature': celsius('Battery temperature'),
+  '/Dc/Battery/ChargeVoltage': volts('Battery charge voltage'),
+  '/Dc/Pv/Power': watts('Solar power', 7),
+  '/Dc/Pv/Current': amps('Solar current'),
+  '/Dc/System/Power': watts('DC loads', 8),
+  '/Dc/System/Current': amps('DC load current'),
+  '/Dc/Charger/Power': watts('Charger power', 12),
+  '/Dc/Alternator/Power': watts('Alternator power', 13),
+  '/Dc/FuelCell/Power': watts('Fuel cell power'),
+  '/Dc/InverterCharger/Power': watts('Inverter/charger DC power'),
+  '/Dc/InverterCharger/Current': amps('Inverter/charger DC current'),
+  '/Dc/Vebus/Power': watts('VE.Bus DC power'),
+  '/Dc/Vebus/Current': amps('VE.Bus DC current'),
+  ...acFlow('/Ac/Consumption', 'AC load', 9),
+  ...acFlow('/Ac/Grid', 'Grid or shore', 10),
+  ...acFlow('/Ac/Genset', 'Generator', 11),
+  ...acFlow('/Ac/ActiveIn', 'AC input'),
+  ...acFlow('/Ac/ConsumptionOnInput', 'Input-side load'),
+  ...acFlow('/Ac/ConsumptionOnOutput', 'Output-side load'),
+  ...acFlow('/Ac/PvOnGrid', 'Grid-side solar'),
+  ...acFlow('/Ac/PvOnGenset', 'Generator-side solar'),
+  ...acFlow('/Ac/PvOnOutput', 'Output-side solar'),
+  '/Ac/ActiveIn/Source': acSource('AC source', 14),
+  '/Ac/ActiveIn/FeedbackEnabled': yesNo('Feed-in allowed'),
+  '/Ac/ActiveIn/GridParallel': yesNo('Parallel to the grid'),
+  '/Ac/Genset/RunningByConditionCode': state(GENERATOR_REASONS)(
+    'Generator run reason',
+  ),
+  '/Ac/Genset/Runtime': seconds('Generator run time'),
+  '/SystemState/State': systemState('System state', 15),
+  '/SystemState/BatteryLife': yesNo('BatteryLife active'),
+  '/SystemState/ChargeDisabled': yesNo('Charging blocked'),
+  '/SystemState/DischargeDisabled': yesNo('Discharging blocked'),
+  '/SystemState/LowSoc': yesNo('At minimum charge'),
+  '/SystemState/SlowCharge': yesNo('Slow charging'),
+  '/SystemState/UserChargeLimited': yesNo('Charging limited'),
+  '/SystemState/UserDischargeLimited': yesNo('Discharging limited'),
+  '/SystemType': text('System type'),
+  '/DynamicEss/Active': yesNo('Dynamic ESS active'),
+  '/DynamicEss/TargetSoc': percent('Dynamic ESS target'),
+  '/LoadShedding/Active': yesNo('Load shedding active'),
+  '/Timers/TimeOnGrid': seconds('Time on grid or shore'),
+  '/Timers/TimeOnGenerator': seconds('Time on generator'),
+  '/Timers/TimeOnInverter': seconds('Time on inverter'),
+  '/Timers/TimeOff': seconds('Time off'),
+  '/MotorDrive/Power': watts('Motor power'),
+  '/MotorDrive/Voltage': volts('Motor voltage'),
+  '/MotorDrive/Current': amps('Motor current'),
+  '/MotorDrive/0/RPM': rpm('Motor speed'),
+  '/GpsSpeed': metresPerSecond('GPS speed'),
+  '/Buzzer/State': onOff('Buzzer'),
+  ...each([0, 1], n => ({
+    [`/Relay/${n}/State`]: relay(`Relay ${n + 1}`),
+    [`/Ac/In/${n}/Source`]: acSource(`AC input ${n + 1} source`),
+    [`/Ac/In/${n}/Connected`]: yesNo(`AC input ${n + 1} connected`),
+  })),
+};
