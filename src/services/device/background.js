@@ -21,15 +21,19 @@ async function runThenFinish(task, taskId) {
 export function createBackground() {
   return {
     /** Resolves to false when the OS denies the app background refresh. */
-    start(task) {
-      return BackgroundFetch.configure(
-        SCHEDULE,
-        taskId => runThenFinish(task, taskId),
-        timedOutId => BackgroundFetch.finish(timedOutId),
-      ).then(
-        status => status === BackgroundFetch.STATUS_AVAILABLE,
-        () => false, // how iOS reports "denied" and "restricted"
-      );
+    async start(task) {
+      try {
+        await BackgroundFetch.configure(
+          SCHEDULE,
+          taskId => runThenFinish(task, taskId),
+          timedOutId => BackgroundFetch.finish(timedOutId),
+        );
+      } catch {
+        // iOS denies by rejecting. Android only tells through `status`.
+        return false;
+      }
+      const status = await BackgroundFetch.status();
+      return status === BackgroundFetch.STATUS_AVAILABLE;
     },
 
     async stop() {

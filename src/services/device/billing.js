@@ -24,7 +24,7 @@ export function createBilling() {
     /** As `getEntitlement`, but the store may ask the owner to sign in. */
     restore: () => StoreBilling.restore(PRODUCT_ID),
 
-    /** Hears of a change made outside `buy`: a late approval, or a refund. */
+    /** Hears when to ask again, as after a late approval or a refund. */
     onChange(listener) {
       const subscription = events.addListener('entitlementChanged', () =>
         listener(),
