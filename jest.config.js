@@ -51,5 +51,11 @@ module.exports = {
         '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
       },
     },
+    {
+      ...shared,
+      displayName: 'browser',
+      testMatch: ['<rootDir>/__tests__/browser/**/*.test.js'],
+      globalSetup: './test/browser/startPreview.js',
+    },
   ],
 };

@@ -1,3 +1,4 @@
+// Ashore, a few kilometres from the simulated boat.
 const HARBOUR = { latitude: 50.1529, longitude: -5.0652 };
 
 export function createFakeLocation() {
