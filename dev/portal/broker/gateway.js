@@ -33,9 +33,15 @@ export function createGateway(site, { upload, now }) {
     }
   }
 
-  function sendValues(ids) {
+  function sendValues(ids, sendOne = sendIfKeptAlive) {
     const read = site.liveReader();
-    ids.forEach(id => sendIfKeptAlive(id, read(id)));
+    ids.forEach(id => {
+      const value = read(id);
+      if (lastValues.has(id)) {
+        lastValues.set(id, value);
+      }
+      sendOne(id, value);
+    });
   }
 
   function watchFromNow() {
@@ -117,13 +123,11 @@ export function createGateway(site, { upload, now }) {
           firmware.readKeepalive({ path, payload, isAwake: isAwake() }),
         );
       }
-      const read = site.liveReader();
-      site.idsAt(path).forEach(id => send(id, payloadOf(read(id))));
+      sendValues(site.idsAt(path), (id, value) => send(id, payloadOf(value)));
     },
-    /** Tells of readings that a control changed, added or removed. */
+    /** Sends readings that a control touched, and watches them from now on. */
     announce(ids) {
-      const read = site.liveReader();
-      ids.forEach(id => lastValues.set(id, read(id)));
+      ids.forEach(id => lastValues.set(id, undefined));
       sendValues(ids);
     },
     setOldFirmware(on) {

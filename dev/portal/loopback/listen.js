@@ -1,0 +1,20 @@
+import { once } from 'node:events';
+
+const LOOPBACK = '127.0.0.1';
+
+/** Starts a server, and gives a `close` that does not wait for its clients. */
+export async function listen(server, port) {
+  const sockets = new Set();
+  server.on('connection', socket => {
+    sockets.add(socket);
+    socket.on('close', () => sockets.delete(socket));
+  });
+  await once(server.listen(port, LOOPBACK), 'listening');
+  return {
+    host: `${LOOPBACK}:${server.address().port}`,
+    async close() {
+      sockets.forEach(socket => socket.destroy());
+      await once(server.close(), 'close');
+    },
+  };
+}
