@@ -87,9 +87,21 @@ export const digitalinput = {
   '/Type': state(INPUT_TYPES)('Input type'),
 };
 
+const outputStatus = state({
+  0: 'Off',
+  1: 'Powered',
+  2: 'Tripped',
+  4: 'Too hot',
+  8: 'Fault',
+  9: 'On',
+  16: 'Short circuit',
+  32: 'Disabled',
+});
+
 const output = (root, name) => ({
   [`${root}/State`]: onOff(name, 1),
   [`${root}/Dimming`]: percent(`${name} dimming`, 2),
+  [`${root}/Status`]: outputStatus(`${name} status`),
   [`${root}/Name`]: text(`${name} name`),
 });
 

@@ -27,13 +27,14 @@ const MANAGEMENT = words(`
   DeviceName DeviceType VregLink ShortIds SeqNo TxPower Raw RawUnit RawValue Nr
   Batteries BatterySense BatteryOperationalLimits ExtraBatteryCurrent
   MeasurementType PowerMeasurementType VebusMainState VebusSubstate
-  VebusChargeState
+  VebusChargeState AllowToChargeRate NumberOfPhases NumberOfAcInputs
+  LastErrors LastStartTime
 `);
 
 const SETTINGS_AND_COMMANDS = words(`
   Settings Control FilterLength Offset Scale Shape Standard RawValueEmpty
   RawValueFull Clear CanBeCleared Disable RedetectSystem SystemReset
-  ServiceCounterReset VebusSetChargeState
+  ServiceCounterReset VebusSetChargeState Location Phase
 `);
 
 const NETWORK = words(`
@@ -41,19 +42,19 @@ const NETWORK = words(`
   Gateway Netmask Dns Url Imei Iccid Imsi Apn Pin Identifier
 `);
 
-/** A path with one of these as a segment, in any case, is not a reading. */
+/** Outside the table of readings, a path with one of these segments is hidden. */
 export const UNLISTED_SEGMENTS = new Set(
   [...MANAGEMENT, ...SETTINGS_AND_COMMANDS, ...NETWORK].map(segment =>
     segment.toLowerCase(),
   ),
 );
 
-/** Nor is a path that holds one of these anywhere. */
+/** So is one that holds one of these anywhere, in any case. */
 export const UNLISTED_WORDS = words(`
   serial address password secret token ssid uniquenumber
 `);
 
-/** Nor one that ends in one of these. */
+/** And one that ends in one of these. */
 export const UNLISTED_ENDINGS = words(`
   Id Ids Instance Service Version IsAdjustable
 `);

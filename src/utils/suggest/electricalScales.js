@@ -10,10 +10,11 @@ import {
   solarPeak,
   systemMainsClass,
 } from './sizes';
+import { isOneOfSeveralPhases } from './system';
 
 /**
  * Each takes `{info, value, device, system}` and gives the fields of a panel in
- * the broker's unit, or null when it cannot tell.
+ * the broker's unit.
  */
 
 const HEADROOM = 1.25;
@@ -137,7 +138,7 @@ export function acPower({ info, value, system }) {
   // An idle meter reads a few watts either side of zero.
   const feedsBack = info.service === 'grid' || value < -top / 100;
   return {
-    kind: 'gaugeArc',
+    kind: isOneOfSeveralPhases(system, info.id) ? 'value' : 'gaugeArc',
     colour: COLOURS.Violet,
     min: feedsBack ? -top : 0,
     max: top,

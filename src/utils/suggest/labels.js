@@ -1,6 +1,6 @@
-import { deviceType, ownName } from '../deviceName';
+import { deviceName, deviceType, ownName } from '../deviceName';
 import { mainBattery } from './mainBattery';
-import { devicesOf, numberAt } from './system';
+import { INVERTERS, devicesOf, isOneOfSeveralPhases } from './system';
 
 const MAX_LENGTH = 40;
 const MIN_SUBJECT_LENGTH = 12;
@@ -20,7 +20,8 @@ const MAIN_PATHS = new Map([
   ['digitalinput', '/State'],
 ]);
 
-const INVERTERS = ['vebus', 'multi', 'inverter'];
+// Devices leave the factory named like "SmartShunt HQ2134ABCDE".
+const FACTORY_SERIAL = / HQ\w{9}$/;
 
 function clip(text, length) {
   if (text.length <= length) {
@@ -48,32 +49,55 @@ function join(subject, name) {
 
 function shortName(info, system) {
   const name = info.name.replace(/state of charge$/i, 'charge');
-  const hasOnePhase =
-    info.path.includes('/L1/') &&
-    numberAt(system, info.id.replace('/L1/', '/L2/')) === null;
-  return hasOnePhase ? name.replace(' L1', '') : name;
+  return isOneOfSeveralPhases(system, info.id) ? name : name.replace(' L1', '');
+}
+
+function shortDeviceName(device) {
+  if (MAIN_PATHS.has(device.service)) {
+    return deviceName(device);
+  }
+  return (
+    ownName(device).replace(FACTORY_SERIAL, '') ||
+    SHORT_TYPES.get(device.service) ||
+    deviceType(device.service).label
+  );
 }
 
 function subjectOf(device, system) {
-  const nameOf = one =>
-    ownName(one) ||
-    SHORT_TYPES.get(one.service) ||
-    deviceType(one.service).label;
-  const name = nameOf(device);
+  const name = shortDeviceName(device);
   const hasTwin = devicesOf(system, device.service).some(
-    other => other.id !== device.id && nameOf(other) === name,
+    other => other.id !== device.id && shortDeviceName(other) === name,
   );
   return hasTwin ? `${name} ${device.instance}` : name;
 }
 
+/** The gateway's copy of the only battery's value goes by that battery's name. */
 function systemLabel(info, name, system) {
   const isOfOnlyBattery =
     info.path.startsWith('/Dc/Battery/') &&
     devicesOf(system, 'battery').length === 1;
   const battery = isOfOnlyBattery && mainBattery(system);
   return battery
-    ? join(subjectOf(battery, system), name.replace(/^Battery /, ''))
+    ? batteryLabel(name.replace(/^Battery /, ''), battery, system)
     : clip(name, MAX_LENGTH);
+}
+
+function batteryLabel(name, device, system) {
+  if (name === 'Starter voltage' && device.id === mainBattery(system)?.id) {
+    return name;
+  }
+  // "House temperature" would read as the temperature indoors.
+  return join(
+    subjectOf(device, system),
+    name.replace(/^temperature$/i, 'Battery temperature'),
+  );
+}
+
+/** With one inverter, what it is says more than what it is called. */
+function inverterLabel(name) {
+  return name.startsWith('AC ')
+    ? clip(name, MAX_LENGTH)
+    : join('Inverter', name);
 }
 
 /** A short label in the owner's words: "House charge", "Fresh water", "Fridge". */
@@ -81,6 +105,9 @@ export function suggestLabel(info, device, system) {
   const name = shortName(info, system);
   if (info.service === 'system') {
     return systemLabel(info, name, system);
+  }
+  if (info.service === 'battery') {
+    return batteryLabel(name, device, system);
   }
   if (MAIN_PATHS.get(info.service) === info.path) {
     return clip(subjectOf(device, system), MAX_LENGTH);
@@ -91,13 +118,6 @@ export function suggestLabel(info, device, system) {
   return isOnlyInverter
     ? inverterLabel(name)
     : join(subjectOf(device, system), name);
-}
-
-/** With one inverter, what it is says more than what it is called. */
-function inverterLabel(name) {
-  return name.startsWith('AC ')
-    ? clip(name, MAX_LENGTH)
-    : join('Inverter', name);
 }
 
 /** The label, numbered if the set `taken` already has it. */

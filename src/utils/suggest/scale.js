@@ -54,6 +54,9 @@ function plainRange({ info, value }) {
   if (info.format === 'coordinate') {
     return { min: -180, max: 180 };
   }
+  if (info.states) {
+    return { min: 0, max: 100 };
+  }
   switch (info.unit) {
     case '%':
       return { min: 0, max: 100 };

@@ -1,6 +1,6 @@
 import { mainBattery } from './mainBattery';
 import { batteryClass } from './sizes';
-import { devicesOf, hasValue, numberAt } from './system';
+import { INVERTERS, devicesOf, hasValue, numberAt } from './system';
 
 /**
  * Each section picks `{wanted, spare}` reading ids, the most important first.
@@ -8,7 +8,6 @@ import { devicesOf, hasValue, numberAt } from './system';
  */
 
 const SYSTEM = 'system/0';
-const INVERTERS = ['vebus', 'multi', 'inverter'];
 const DC_SOURCES = [
   'alternator',
   'dcdc',
@@ -159,10 +158,7 @@ function ac(system) {
         idsOf(devicesOf(system, 'generator'), '/State'),
       ),
     ],
-    spare: [
-      `${SYSTEM}/Ac/ActiveIn/Source`,
-      ...idsOf(inverters, '/Ac/Out/L1/V', '/Mode'),
-    ],
+    spare: [`${SYSTEM}/Ac/ActiveIn/Source`, ...idsOf(inverters, '/Mode')],
   };
 }
 

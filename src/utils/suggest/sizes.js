@@ -1,6 +1,6 @@
 import { range } from '../../config/readings/types';
 import { withoutDust } from '../rounding';
-import { devicesOf, numberAt } from './system';
+import { INVERTERS, devicesOf, numberAt } from './system';
 
 const ROUND_STEPS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10];
 const LARGEST_SCALE = 1e12;
@@ -100,7 +100,7 @@ export function solarPeak(system, device) {
 
 /** The largest inverter's watts, as reported or as in "MultiPlus 12/3000/120", or 0. */
 export function inverterWatts(system) {
-  const ratings = devicesOf(system, 'vebus', 'multi', 'inverter').map(
+  const ratings = devicesOf(system, ...INVERTERS).map(
     ({ id, productName }) =>
       numberAt(system, `${id}/Ac/Out/NominalInverterPower`) ??
       Number(/\b(?:12|24|48)V?[/ ](\d{3,5})/.exec(productName ?? '')?.[1] ?? 0),

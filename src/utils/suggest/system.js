@@ -6,6 +6,10 @@ import { isUsable } from '../formatValue';
  * `{devices: {[id]: Device}, readings: {[id]: {attribute}}, values: {[id]: value}}`.
  */
 
+export const INVERTERS = ['vebus', 'multi', 'inverter'];
+
+const PHASE = /\/L[123]\//;
+
 export const infoOf = (system, id) =>
   describeReading(id, system.readings[id]?.attribute);
 
@@ -14,6 +18,10 @@ export const hasValue = (system, id) =>
 
 export const numberAt = (system, id) =>
   Number.isFinite(system.values[id]) ? system.values[id] : null;
+
+/** Whether a reading is of one phase of a supply that has more. */
+export const isOneOfSeveralPhases = (system, id) =>
+  PHASE.test(id) && numberAt(system, id.replace(PHASE, '/L2/')) !== null;
 
 const byInstance = (a, b) => a.instance - b.instance || 0;
 
