@@ -1,0 +1,12 @@
+const site = siteId => `/installations/${siteId}`;
+
+/** Every portal path that the app reads. Ids are checked to be integers on arrival. */
+export const endpoints = {
+  currentUser: '/users/me',
+  installations: userId => `/users/${userId}/installations`,
+  overview: siteId => `${site(siteId)}/system-overview`,
+  diagnostics: siteId => `${site(siteId)}/diagnostics`,
+  graph: siteId => `${site(siteId)}/widgets/Graph`,
+  stats: siteId => `${site(siteId)}/stats`,
+  alarmLog: siteId => `${site(siteId)}/alarm-log`,
+};

@@ -1,0 +1,77 @@
+import axios from 'axios';
+import axiosRetry, { exponentialDelay, retryAfter } from 'axios-retry';
+import { PORTAL_URL, SECOND } from '../config/constants';
+import { PortalError } from './PortalError';
+
+const TIMEOUT = 10 * SECOND;
+const BACKOFF_STEP = 500;
+const WAIT_WHEN_BUSY = 10 * SECOND;
+
+const KIND_BY_STATUS = {
+  401: 'rejected',
+  403: 'refused',
+  404: 'refused',
+  429: 'busy',
+};
+const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
+const RETRIED_KINDS = ['timeout', 'failed', 'busy'];
+
+/**
+ * The app's only way to the portal. It can only GET, and it is the one layer
+ * that retries.
+ */
+export function createPortalClient({ baseURL = PORTAL_URL, adapter } = {}) {
+  const http = axios.create({
+    baseURL,
+    adapter,
+    timeout: TIMEOUT,
+    responseType: 'text',
+  });
+
+  axiosRetry(http, {
+    retries: 2,
+    shouldResetTimeout: true,
+    retryCondition: error =>
+      !axios.isCancel(error) && RETRIED_KINDS.includes(kindOf(error)),
+    retryDelay: (attempt, error) =>
+      kindOf(error) === 'busy'
+        ? retryAfter(error) || WAIT_WHEN_BUSY
+        : exponentialDelay(attempt, undefined, BACKOFF_STEP),
+  });
+
+  /**
+   * Resolves to `{body, bytes, clockLag}`, where `clockLag` is how many
+   * milliseconds the phone's clock is behind the portal's.
+   */
+  async function get(path, { token, params, signal }) {
+    const headers = { 'X-Authorization': `Token ${token}` };
+    const reply = await http
+      .get(path, { headers, params, signal })
+      .catch(error => {
+        throw new PortalError(kindOf(error));
+      });
+
+    return {
+      body: parseBody(reply.data),
+      bytes: reply.data.length,
+      clockLag: Math.max(0, Date.parse(reply.headers.date) - Date.now()) || 0,
+    };
+  }
+
+  return { get };
+}
+
+function kindOf(error) {
+  if (error.response) {
+    return KIND_BY_STATUS[error.response.status] ?? 'failed';
+  }
+  return TIMEOUT_CODES.includes(error.code) ? 'timeout' : 'offline';
+}
+
+function parseBody(text) {
+  try {
+    return JSON.parse(text) ?? {};
+  } catch {
+    throw new PortalError('unreadable');
+  }
+}
