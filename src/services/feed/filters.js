@@ -1,0 +1,16 @@
+export const EVERYTHING = '#';
+export const HEARTBEAT = 'heartbeat';
+export const FULL_PUBLISH_END = 'full_publish_completed';
+
+/** Where devices publish their alarms and error codes. */
+export const ALARM_FILTERS = [
+  '+/+/Alarms/+',
+  '+/+/ErrorCode',
+  'tank/+/Alarms/+/State',
+  'vebus/+/Alarms/+/+',
+  'vebus/+/VebusError',
+  'generator/+/Error',
+  'digitalinput/+/Alarm',
+  'system/0/Dvcc/Alarms/+',
+  'system/0/Dc/Battery/Alarms/+',
+];

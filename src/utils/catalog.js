@@ -1,0 +1,74 @@
+import { splitReadingId } from './readingId';
+
+/**
+ * What discovery knows of an installation. A reading is `{sources, attribute}`:
+ * who listed it ('broker', 'diagnostics', 'summary') and how the portal logs it.
+ */
+export const EMPTY_CATALOG = { devices: {}, readings: {}, scannedAt: null };
+
+/** Whether a scan has shown that the installation lacks this reading. */
+export function isAbsent(catalog, readingId) {
+  const sources = catalog.readings[readingId]?.sources;
+  return catalog.scannedAt !== null && !sources?.length;
+}
+
+/** Whether the broker has this reading's device, and only the portal has the reading. */
+export function isPortalOnly(catalog, readingId) {
+  const sources = catalog.readings[readingId]?.sources ?? [];
+  const device = catalog.devices[splitReadingId(readingId).deviceId];
+  return sources.length > 0 && !sources.includes('broker') && device.isOnBroker;
+}
+
+/** The id under which the broker publishes the installation's GPS. */
+export function brokerGpsId({ devices }) {
+  return Object.values(devices).find(
+    device => device.service === 'gps' && device.isOnBroker,
+  )?.id;
+}
+
+/**
+ * The catalog after a scan: `{found: [{id, source, attribute}], completed:
+ * [source], facts, at}`. A reading loses a source only to a completed scan of
+ * that source. With none left it goes, unless it is among `keptIds`.
+ */
+export function mergeScan(catalog, scan, keptIds) {
+  const kept = new Set(keptIds);
+  const readings = {};
+  for (const [id, reading] of Object.entries(catalog.readings)) {
+    const sources = reading.sources.filter(
+      source => !scan.completed.includes(source),
+    );
+    if (sources.length > 0 || kept.has(id)) {
+      readings[id] = { ...reading, sources };
+    }
+  }
+  for (const { id, source, attribute } of scan.found) {
+    const sources = readings[id]?.sources ?? [];
+    readings[id] = {
+      sources: sources.includes(source) ? sources : [...sources, source],
+      attribute: attribute ?? readings[id]?.attribute,
+    };
+  }
+
+  const devices = devicesOf(readings, catalog.devices);
+  for (const fact of scan.facts.filter(({ id }) => devices[id])) {
+    devices[fact.id] = { ...devices[fact.id], ...fact };
+  }
+  return { devices, readings, scannedAt: scan.at };
+}
+
+function devicesOf(readings, knownDevices) {
+  const devices = {};
+  for (const [readingId, { sources }] of Object.entries(readings)) {
+    const { deviceId: id, service, instance } = splitReadingId(readingId);
+    devices[id] ??= {
+      ...knownDevices[id],
+      id,
+      service,
+      instance,
+      isOnBroker: false,
+    };
+    devices[id].isOnBroker ||= sources.includes('broker');
+  }
+  return devices;
+}
