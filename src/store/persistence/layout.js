@@ -1,0 +1,27 @@
+import { catalogs } from '../slices/catalogs';
+import { connection } from '../slices/connection';
+import { dashboards } from '../slices/dashboards';
+import { dataUsage } from '../slices/dataUsage';
+import { entitlement } from '../slices/entitlement';
+import { lastValues } from '../slices/lastValues';
+import { levels } from '../slices/levels';
+import { settings } from '../slices/settings';
+
+/**
+ * The slices that are stored.
+ *
+ * - `perInstallation`: one record for each installation, because Android
+ *   cannot read back a record of over 2 MB.
+ * - `essential`: the app does not open without it. It runs without the others,
+ *   and leaves their unread records alone.
+ */
+export const STORED_SLICES = [
+  { slice: connection, essential: true },
+  { slice: settings, essential: true },
+  { slice: entitlement, essential: true },
+  { slice: dashboards, essential: true, perInstallation: true },
+  { slice: catalogs, perInstallation: true },
+  { slice: lastValues, perInstallation: true },
+  { slice: levels, perInstallation: true },
+  { slice: dataUsage },
+];

@@ -1,0 +1,51 @@
+import { createAccount } from './account';
+import { checkInBackground } from './backgroundCheck';
+import { createStore } from './createStore';
+import { createDataMeter } from './dataMeter';
+import { followPhone } from './followPhone';
+import { createQueryClient } from './queryClient';
+import { rememberValues } from './watching/rememberValues';
+import { createWatcher } from './watching/watcher';
+
+/**
+ * Everything that runs without a screen. An entry builds one from its services,
+ * and the app and the background check share it.
+ */
+export function createRuntime(services) {
+  const runtime = { services, open, saveNow };
+  Object.assign(runtime, createStore(runtime));
+  runtime.queryClient = createQueryClient();
+  runtime.dataMeter = createDataMeter(runtime);
+  runtime.account = createAccount(runtime);
+  runtime.watcher = createWatcher(runtime);
+  runtime.checkInBackground = () => checkInBackground(runtime);
+
+  let opening = null;
+
+  /** Resolves to whether the stored data is open. After a failure, it tries again. */
+  function open() {
+    opening ??= runtime.storedData.load().then(isOpen => {
+      if (isOpen) {
+        start();
+      } else {
+        opening = null;
+      }
+      return isOpen;
+    });
+    return opening;
+  }
+
+  function start() {
+    followPhone(runtime);
+  }
+
+  /** Stores the latest values and every other change, and resolves when it has. */
+  function saveNow() {
+    runtime.store.dispatch(rememberValues());
+    runtime.dataMeter.commit();
+    return runtime.storedData.save();
+  }
+
+  open();
+  return runtime;
+}

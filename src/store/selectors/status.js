@@ -1,0 +1,31 @@
+import { connectionStatus } from '../../utils/connectionStatus';
+import { selectIsRejected } from '../slices/connection';
+
+/** 'connecting' | 'live' | 'polling' | 'stale' | 'offline' */
+export function selectStatus(state) {
+  return connectionStatus({
+    isOnline: state.session.isOnline,
+    isRejected: selectIsRejected(state),
+    feed: state.live.feed,
+    poll: state.live.poll,
+  });
+}
+
+/** When the newest data was measured, never when it was fetched. Null with none. */
+export function selectMeasuredAt(state) {
+  const { heardAt, uploadedAt } = state.live;
+  const remembered = state.lastValues[state.connection.activeId]?.measuredAt;
+  return state.live.feed === 'live'
+    ? heardAt
+    : Math.max(heardAt ?? remembered ?? 0, uploadedAt) || null;
+}
+
+/** Whether there is a token that the portal has not rejected. */
+export function selectCanAskPortal(state) {
+  return state.session.tokenRevision > 0 && !selectIsRejected(state);
+}
+
+/** False while the token is still being read from the keystore. */
+export function selectIsTokenSettled(state) {
+  return state.session.tokenRevision > 0 || selectIsRejected(state);
+}

@@ -1,0 +1,21 @@
+/**
+ * The state that the status pill shows.
+ *
+ * feed: 'connecting' | 'live' | 'silent' | 'down'
+ * poll: 'idle' | 'recent' | 'old' | 'failed' | 'unreachable'
+ */
+export function connectionStatus({ isOnline, isRejected, feed, poll }) {
+  if (!isOnline || (feed === 'down' && poll === 'unreachable')) {
+    return 'offline';
+  }
+  if (isRejected) {
+    return 'stale';
+  }
+  if (feed === 'live') {
+    return 'live';
+  }
+  if (poll === 'recent') {
+    return 'polling';
+  }
+  return poll === 'idle' ? 'connecting' : 'stale';
+}
