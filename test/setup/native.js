@@ -10,3 +10,16 @@ jest.mock(
 jest.mock('@shopify/react-native-skia/lib/module/sksg/Container', () =>
   jest.requireActual('@shopify/react-native-skia/lib/module/sksg/Container.js'),
 );
+
+// A list on a 390 by 844 screen, with rows 100 high.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = height => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(844),
+    measureItemLayout: sized(100),
+  };
+});

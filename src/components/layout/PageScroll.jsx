@@ -1,0 +1,19 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { GAP } from '../../config/layout';
+import { usePagePadding } from '../../hooks/usePagePadding';
+
+/** A page's scrolling body, with a gap between its children. */
+export default function PageScroll(props) {
+  const padding = usePagePadding();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, padding]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: GAP },
+});

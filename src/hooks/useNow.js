@@ -1,0 +1,20 @@
+import { useEffect, useReducer } from 'react';
+import { useSelector } from 'react-redux';
+import { SECOND } from '../config/constants';
+
+const TICK = 15 * SECOND;
+
+/** The time, for showing ages. It renders again now and then while the app is open. */
+export function useNow() {
+  const isActive = useSelector(state => state.session.isActive);
+  const [, tick] = useReducer(count => count + 1, 0);
+
+  useEffect(() => {
+    if (isActive) {
+      const timer = setInterval(tick, TICK);
+      return () => clearInterval(timer);
+    }
+  }, [isActive]);
+
+  return Date.now();
+}

@@ -1,0 +1,99 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ActionButton from '../../components/common/ActionButton';
+import EmptyState from '../../components/common/EmptyState';
+import Notice from '../../components/common/Notice';
+import SearchField from '../../components/common/SearchField';
+import InstallationRow from '../../components/connect/InstallationRow';
+import Page from '../../components/layout/Page';
+import { GAP } from '../../config/layout';
+import { useInstallations } from '../../hooks/useInstallations';
+import { useNow } from '../../hooks/useNow';
+import { usePagePadding } from '../../hooks/usePagePadding';
+import { matcherFor, searchable } from '../../utils/search';
+
+export default function InstallationPickerScreen({ navigation }) {
+  const { installations, activeId, choose, error, isFetching, refetch } =
+    useInstallations();
+  const [query, setQuery] = useState('');
+  const padding = usePagePadding();
+  const now = useNow();
+  const matches = matcherFor(query);
+  const hasAny = installations.length > 0;
+
+  function open(id) {
+    if (id === activeId) {
+      navigation.popTo('Dashboard');
+    } else {
+      choose(id);
+    }
+  }
+
+  return (
+    <Page title="Choose an installation">
+      <View style={[padding, styles.top]}>
+        {hasAny && (
+          <SearchField
+            label="Search installations"
+            value={query}
+            onChangeText={setQuery}
+          />
+        )}
+        {error && (
+          <Notice tone="warning" action="Try again" onAction={() => refetch()}>
+            {error.message}
+          </Notice>
+        )}
+      </View>
+      <FlashList
+        data={installations.filter(({ name }) => matches(searchable(name)))}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <InstallationRow
+            installation={item}
+            isActive={item.id === activeId}
+            now={now}
+            onPress={() => open(item.id)}
+          />
+        )}
+        ListEmptyComponent={
+          hasAny ? (
+            <EmptyState
+              icon="magnify"
+              title="No match"
+              message="No installation has that name. Try fewer letters."
+            />
+          ) : (
+            <EmptyState
+              icon="home-search-outline"
+              title="This account has no installations"
+              message="Add one in the VRM portal, or ask its owner to invite this e-mail address."
+            >
+              <ActionButton loading={isFetching} onPress={() => refetch()}>
+                Check again
+              </ActionButton>
+            </EmptyState>
+          )
+        }
+        ListFooterComponent={
+          <ActionButton
+            mode="text"
+            onPress={() => navigation.navigate('Connect')}
+          >
+            Use another account
+          </ActionButton>
+        }
+        refreshing={isFetching}
+        onRefresh={refetch}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={padding}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingBottom: 0, gap: GAP },
+});

@@ -1,0 +1,13 @@
+/** Text as search compares it: without case or accents. */
+export function searchable(text) {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** A test for whether `searchable` text holds every word that was typed. */
+export function matcherFor(query) {
+  const words = searchable(query).split(/\s+/).filter(Boolean);
+  return text => words.every(word => text.includes(word));
+}
