@@ -156,6 +156,16 @@ describe('history', () => {
     ]);
   });
 
+  test.each([
+    { type: 'tides' },
+    { start: 'soon' },
+    { start: END - 32 * 86_400 },
+  ])('stats refuse %j', async params => {
+    const error = await failureOf(fetchSite(portal, VAN, 'stats', params));
+
+    expect(error.status).toBe(400);
+  });
+
   test("a day's solar energy agrees with the charger's own count", async () => {
     portal = createSimulatedPortal();
     const midnight = END - 12 * 3600;

@@ -4,10 +4,11 @@ import { bucketsOf, seriesOf } from './buckets';
 import { periodOf } from './query';
 
 const SAMPLES_PER_POINT = 3;
+const LONGEST_DAYS = 366;
 
 function bucketsFor(site, params, time) {
   const { width = 768, pointsPerPixel = 2 } = params;
-  const { start, end } = periodOf(params, time);
+  const { start, end } = periodOf(params, time, LONGEST_DAYS);
   const logs = (end - start) / site.loggingInterval;
   const logsPerPoint = Math.max(1, Math.ceil(logs / (width * pointsPerPixel)));
   const size = logsPerPoint * site.loggingInterval;

@@ -3,6 +3,7 @@ import { diagnostics } from './diagnostics';
 import { graph } from './graph';
 import { currentUser, installationList } from './installations';
 import { systemOverview } from './overview';
+import { BadQuery } from './query';
 import { stats } from './stats';
 
 const failure = (status, code, errors) => ({
@@ -28,7 +29,14 @@ function routeSite(siteId, endpoint, { account, params, time }) {
   if (!site || (account.monitorOnly && endpoint === 'diagnostics')) {
     return FORBIDDEN;
   }
-  return { body: SITE_ROUTES.get(endpoint)(site, params, time) };
+  try {
+    return { body: SITE_ROUTES.get(endpoint)(site, params, time) };
+  } catch (error) {
+    if (error instanceof BadQuery) {
+      return failure(400, null, error.message);
+    }
+    throw error;
+  }
 }
 
 /** Gives `{status, body}` for `{method, path, params, account, time}`. */

@@ -2,16 +2,16 @@ import { DAY, HOUR, MINUTE, sum } from '../numbers';
 import { attributesOf } from './attributes';
 import { bucketsOf, seriesOf } from './buckets';
 import { ALL_FLOWS, energyIn, GENSET, GRID, SOLAR, USE } from './energySeries';
-import { periodOf } from './query';
+import { choose, periodOf } from './query';
 
-const BUCKET_SIZES = {
-  '15mins': 15 * MINUTE,
-  hours: HOUR,
-  '2hours': 2 * HOUR,
-  days: DAY,
-  weeks: 7 * DAY,
-  months: 30 * DAY,
-  years: 365 * DAY,
+const INTERVALS = {
+  '15mins': { size: 15 * MINUTE, longestDays: 31 },
+  hours: { size: HOUR, longestDays: 31 },
+  '2hours': { size: 2 * HOUR, longestDays: 31 },
+  days: { size: DAY, longestDays: 180 },
+  weeks: { size: 7 * DAY, longestDays: 140 },
+  months: { size: 30 * DAY, longestDays: 731 },
+  years: { size: 365 * DAY, longestDays: 1827 },
 };
 
 /** The portal gives these a mean only, beside series with min and max. */
@@ -91,16 +91,20 @@ function byInstance(seriesFor, query) {
 }
 
 export function stats(site, params, time) {
-  const { type = 'live_feed', attributeCodes = [] } = params;
-  const { start, end } = periodOf(params, time);
-  const size = BUCKET_SIZES[params.interval] ?? HOUR;
+  const {
+    type = 'live_feed',
+    interval = 'hours',
+    attributeCodes = [],
+  } = params;
+  const seriesFor = choose(SERIES_BY_TYPE, type);
+  const { size, longestDays } = choose(INTERVALS, interval);
+  const { start, end } = periodOf(params, time, longestDays);
   const buckets = bucketsOf(site, {
     start,
     end: type === 'forecast' ? end : Math.min(end, site.uploads.latest().at),
     size,
     sampleEvery: Math.min(size / 3, 15 * MINUTE),
   });
-  const seriesFor = SERIES_BY_TYPE[type] ?? (() => ({}));
   const query = {
     buckets,
     codes: attributeCodes,
