@@ -13,3 +13,5 @@ export const entitlement = createSlice({
 });
 
 export const { entitlementVerified } = entitlement.actions;
+
+export const selectIsUnlimited = state => state.entitlement.unlimited;
