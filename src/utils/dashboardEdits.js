@@ -1,4 +1,5 @@
 import { v4 as uuid } from 'uuid';
+import { sectionNameKey } from './sectionName';
 
 /*
  * Edits of a dashboard, `{columns, sections, panels}`. Each returns a new one.
@@ -9,6 +10,11 @@ export const EMPTY_DASHBOARD = { columns: 2, sections: [], panels: [] };
 
 /** The section that is made when a panel needs one. */
 export const GENERAL_NAME = 'General';
+
+/** Whether this is General, in whatever case the owner typed it. */
+export function isGeneral(section) {
+  return sectionNameKey(section.name) === sectionNameKey(GENERAL_NAME);
+}
 
 /** Adds the panel, or replaces the one with its id. */
 export function savePanel(dashboard, panel) {
@@ -45,6 +51,13 @@ export function addSection(dashboard, { id, name }) {
   return { ...dashboard, sections: [...dashboard.sections, section] };
 }
 
+/** Adds the section, or renames the one with its id. */
+export function saveSection(dashboard, { id, name }) {
+  return dashboard.sections.some(section => section.id === id)
+    ? changeSection(dashboard, id, { name })
+    : addSection(dashboard, { id, name });
+}
+
 export function changeSection(dashboard, sectionId, changes) {
   const sections = change(dashboard.sections, sectionId, changes);
   return { ...dashboard, sections };
@@ -78,7 +91,7 @@ function houseInGeneral(dashboard) {
     return dashboard;
   }
 
-  const existing = sections.find(({ name }) => name === GENERAL_NAME);
+  const existing = sections.find(isGeneral);
   const general = existing ?? { id: uuid(), name: GENERAL_NAME };
   return {
     ...(existing ? dashboard : addSection(dashboard, general)),
