@@ -19,3 +19,9 @@ test('a record is as fresh as the newest of its own device', () => {
 
   expect(records.map(({ deviceAt }) => deviceAt)).toEqual([50, 50, 7]);
 });
+
+test('a device whose records have no time has no time', () => {
+  const [record] = withDeviceTimes([{ id: 'gps/0/Altitude', at: null }]);
+
+  expect(record.deviceAt).toBeNull();
+});

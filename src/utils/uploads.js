@@ -15,7 +15,8 @@ export function isRecentUpload(at, loggingInterval, now) {
 
 /**
  * Adds to each record `deviceAt`, the time of its device's newest record. Some
- * values are logged only when they change, so it is the device that ages.
+ * values are logged only when they change, so it is the device that ages. It is
+ * null where the portal gives no time, as for the position in its summary.
  */
 export function withDeviceTimes(records) {
   const newest = new Map();
@@ -26,7 +27,7 @@ export function withDeviceTimes(records) {
   });
   return records.map((record, index) => ({
     ...record,
-    deviceAt: newest.get(deviceIds[index]),
+    deviceAt: newest.get(deviceIds[index]) || null,
   }));
 }
 
