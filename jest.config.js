@@ -13,6 +13,7 @@ const PUBLISHED_AS_ES_MODULES = [
   'uuid',
   'd3-',
   'internmap',
+  'aedes/',
 ];
 
 const shared = {

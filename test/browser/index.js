@@ -24,7 +24,7 @@ async function load(page, address) {
 
 /**
  * A fresh install of the app in Chromium, with a simulated portal of its own.
- * `errors` collects the page's uncaught exceptions.
+ * Its values hold still. `errors` collects the page's uncaught exceptions.
  */
 export async function openPreview({
   width = 390,
@@ -33,7 +33,7 @@ export async function openPreview({
   fontScale,
   portalOptions,
 } = {}) {
-  const portal = createSimulatedPortal(portalOptions);
+  const portal = createSimulatedPortal({ moving: false, ...portalOptions });
   const servers = await startServers(portal);
   let browser;
 
