@@ -1,0 +1,73 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+import { LINE_HEIGHT, UNIT_SCALE, fitText } from '../../utils/fitText';
+
+/**
+ * A panel's number, as large as fits `width` by `height`. Its unit follows it,
+ * or with `unitBelow`, a font size, stands under it.
+ */
+export default function Readout(props) {
+  const { width, height, unitBelow = 0 } = props;
+  return (
+    <View style={[styles.box, { width, height: height + unitBelow }]}>
+      <Figures {...props} />
+    </View>
+  );
+}
+
+// Renders for every changed value, so it holds nothing but plain text.
+function Figures({ selectView, width, height, unitBelow, inks }) {
+  const { text, unit } = useSelector(
+    state => selectView(state).shown,
+    shallowEqual,
+  );
+  const unitAfter = unitBelow ? '' : unit;
+  const { fontSize, lines } = fitText(
+    { text, unit: unitAfter },
+    { width, height },
+  );
+  const lineHeight = Math.floor(fontSize * LINE_HEIGHT);
+
+  return (
+    <>
+      <Text
+        allowFontScaling={false}
+        numberOfLines={Math.floor(height / lineHeight)}
+        style={[
+          styles.number,
+          unitBelow && styles.centred,
+          { fontSize, lineHeight, color: inks.number },
+        ]}
+      >
+        {lines.join('\n')}
+        {unitAfter ? (
+          <Text
+            style={[
+              styles.unit,
+              { fontSize: fontSize * UNIT_SCALE, color: inks.muted },
+            ]}
+          >
+            {` ${unit}`}
+          </Text>
+        ) : null}
+      </Text>
+      {unitBelow && unit ? (
+        <Text
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[styles.unitBelow, { fontSize: unitBelow, color: inks.muted }]}
+        >
+          {unit}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { justifyContent: 'center' },
+  number: { fontWeight: '700', fontVariant: ['tabular-nums'] },
+  centred: { textAlign: 'center' },
+  unit: { fontWeight: '500' },
+  unitBelow: { marginTop: -3, fontWeight: '500', textAlign: 'center' },
+});

@@ -1,0 +1,28 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { LOOKS, lookOf } from '../../utils/panelWords';
+import Glyph from '../common/Glyph';
+
+/**
+ * The icon and word for a reading's `{presence, level}`. `color` replaces the
+ * look's own, for a badge that is not on the page or a card.
+ */
+export default function StateBadge({ reading, color, size = 12, maxScale }) {
+  const { colors } = useTheme();
+  const { word, icon, ink } = LOOKS[lookOf(reading)];
+  const type = { color: color ?? colors[ink], fontSize: size };
+
+  return (
+    <View style={styles.badge}>
+      <Glyph name={icon} size={size + 2} color={type.color} />
+      <Text maxFontSizeMultiplier={maxScale} style={[styles.word, type]}>
+        {word}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  word: { fontWeight: '600' },
+});
