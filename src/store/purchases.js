@@ -50,10 +50,12 @@ function createPurchases({ store, services: { billing, keystore } }) {
     }
   }
 
-  function keepToken(purchaseToken) {
-    return purchaseToken
-      ? keystore.set(TOKEN_NAME, purchaseToken)
-      : keystore.remove(TOKEN_NAME);
+  async function keepToken(purchaseToken) {
+    if (purchaseToken) {
+      await keystore.set(TOKEN_NAME, purchaseToken);
+    } else if (await keystore.get(TOKEN_NAME)) {
+      await keystore.remove(TOKEN_NAME);
+    }
   }
 
   async function verify() {

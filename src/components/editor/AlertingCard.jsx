@@ -1,0 +1,66 @@
+import { useAlertPermission } from '../../hooks/useAlertPermission';
+import { formatDuration } from '../../utils/formatValue';
+import { canAlert } from '../../utils/panelOptions';
+import AlertLimitsNote from '../alerts/AlertLimitsNote';
+import Card from '../common/Card';
+import Choices from '../common/Choices';
+import Notice from '../common/Notice';
+import SwitchRow from '../common/SwitchRow';
+import FieldGroup from './FieldGroup';
+
+const HOLD_SECONDS = [0, 30, 60, 300];
+
+// A restored panel may bring a time of its own.
+function holdChoices(current) {
+  return [...new Set([...HOLD_SECONDS, current])]
+    .sort((a, b) => a - b)
+    .map(value => ({ value, label: value ? formatDuration(value) : 'None' }));
+}
+
+function nothingToAlertOn({ hasLimits, states }) {
+  if (hasLimits) {
+    return 'There is no limit to alert on. Set a warning or critical limit above.';
+  }
+  return states.length > 0
+    ? 'There is no state to alert on. Tick one above.'
+    : 'This reading has no limit or state to alert on.';
+}
+
+export default function AlertingCard({ form: { draft, options, change } }) {
+  const { ask } = useAlertPermission();
+
+  function switchAlerts(alertEnabled) {
+    change({ alertEnabled });
+    if (alertEnabled) {
+      ask();
+    }
+  }
+
+  return (
+    <Card>
+      <SwitchRow
+        label="Alerts"
+        description="Get a notification when this panel gets worse."
+        value={draft.alertEnabled}
+        onChange={switchAlerts}
+      />
+      {draft.alertEnabled && !canAlert(draft) && (
+        <Notice tone="warning">{nothingToAlertOn(options)}</Notice>
+      )}
+      <AlertLimitsNote isOn={draft.alertEnabled} />
+      {draft.alertEnabled && (
+        <FieldGroup
+          caption="Hold time"
+          help="How long it must last before you are told. It keeps sloshing water and short peaks quiet."
+        >
+          <Choices
+            label="Hold time"
+            options={holdChoices(draft.holdSeconds)}
+            value={draft.holdSeconds}
+            onChange={holdSeconds => change({ holdSeconds })}
+          />
+        </FieldGroup>
+      )}
+    </Card>
+  );
+}

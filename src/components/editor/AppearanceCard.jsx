@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+import { MAX_DECIMALS } from '../../utils/panelSchema';
+import Card from '../common/Card';
+import Choices from '../common/Choices';
+import FormField from '../common/FormField';
+import ColourPicker from './ColourPicker';
+import FieldGroup from './FieldGroup';
+
+const DECIMALS = Array.from({ length: MAX_DECIMALS + 1 }, (_, value) => ({
+  value,
+  label: String(value),
+}));
+
+export default function AppearanceCard({ form, anchor }) {
+  const { control, draft, options, change, changeUnit } = form;
+  return (
+    <Card title="Appearance">
+      <View ref={anchor('label')} collapsable={false}>
+        <FormField
+          control={control}
+          name="label"
+          label="Label"
+          enterKeyHint="done"
+        />
+      </View>
+      {options.units.length > 0 && (
+        <FieldGroup caption="Unit">
+          <Choices
+            label="Unit"
+            options={options.units.map(unit => ({ value: unit, label: unit }))}
+            value={draft.unit}
+            onChange={changeUnit}
+          />
+        </FieldGroup>
+      )}
+      {options.hasFreeUnit && (
+        <View ref={anchor('unit')} collapsable={false}>
+          <FormField
+            control={control}
+            name="unit"
+            label="Unit"
+            help="Shown after the number. It converts nothing."
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="done"
+          />
+        </View>
+      )}
+      {options.hasDecimals && (
+        <FieldGroup caption="Decimals">
+          <Choices
+            label="Decimals"
+            options={DECIMALS}
+            value={draft.decimals}
+            onChange={decimals => change({ decimals })}
+          />
+        </FieldGroup>
+      )}
+      <FieldGroup caption="Colour">
+        <ColourPicker
+          value={draft.colour}
+          onChange={colour => change({ colour })}
+        />
+      </FieldGroup>
+    </Card>
+  );
+}

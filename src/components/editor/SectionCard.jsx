@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { selectDashboard } from '../../store/slices/dashboards';
+import { GENERAL_NAME } from '../../utils/dashboardEdits';
+import { findGeneral } from '../../utils/panelPlacement';
+import SectionNameDialog from '../arrange/SectionNameDialog';
+import ActionButton from '../common/ActionButton';
+import Card from '../common/Card';
+import Choices from '../common/Choices';
+
+// Saving a panel without a section makes General.
+const GENERAL_TO_BE = { id: null, name: GENERAL_NAME };
+
+export default function SectionCard({ value, onChange }) {
+  const sections = useSelector(state => selectDashboard(state).sections);
+  const [isNaming, setIsNaming] = useState(false);
+  const offered = findGeneral(sections)
+    ? sections
+    : [...sections, GENERAL_TO_BE];
+
+  function chooseNew(sectionId) {
+    setIsNaming(false);
+    onChange(sectionId);
+  }
+
+  return (
+    <Card title="Section">
+      <Choices
+        label="Section"
+        options={offered.map(({ id, name }) => ({ value: id, label: name }))}
+        value={value}
+        onChange={onChange}
+      />
+      <ActionButton mode="text" icon="plus" onPress={() => setIsNaming(true)}>
+        New section
+      </ActionButton>
+      {isNaming && (
+        <SectionNameDialog
+          onSaved={chooseNew}
+          onCancel={() => setIsNaming(false)}
+        />
+      )}
+    </Card>
+  );
+}

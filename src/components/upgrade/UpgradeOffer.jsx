@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import Card from '../common/Card';
+import Glyph from '../common/Glyph';
+import MutedText from '../common/MutedText';
+import Notice from '../common/Notice';
+import Placeholder from '../common/Placeholder';
+
+const BENEFITS = [
+  'As many arcs, bars and rings as you like',
+  'For every device and installation',
+  'No subscription',
+];
+
+/** What the upgrade gives, at the store's `price`. */
+export default function UpgradeOffer({ price, hasFailed, onRetry }) {
+  const { colors } = useTheme();
+  return (
+    <Card>
+      {hasFailed && (
+        <Notice tone="warning" action="Try again" onAction={onRetry}>
+          The store did not give a price. Check your connection.
+        </Notice>
+      )}
+      {!price && !hasFailed && (
+        <Placeholder height={40} label="Loading the price" />
+      )}
+      {price ? (
+        <View style={styles.priceLine}>
+          <Text
+            variant="headlineLarge"
+            maxFontSizeMultiplier={1.5}
+            style={[styles.price, { color: colors.primary }]}
+          >
+            {price}
+          </Text>
+          <MutedText>paid once</MutedText>
+        </View>
+      ) : null}
+      {BENEFITS.map(benefit => (
+        <View key={benefit} style={styles.benefit}>
+          <Glyph name="check-circle" color={colors.good} />
+          <Text variant="bodyMedium" style={styles.words}>
+            {benefit}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  priceLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 8,
+  },
+  price: { fontWeight: '700' },
+  benefit: { flexDirection: 'row', gap: 10 },
+  words: { flex: 1 },
+});
