@@ -1,0 +1,81 @@
+import { useMemo, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import { SECOND } from '../../config/constants';
+import { chartLayout } from '../../utils/chart/layout';
+import { nearestPoint } from '../../utils/chart/series';
+import AxisLabels from './AxisLabels';
+import ChartCanvas from './ChartCanvas';
+import ChartCursor from './ChartCursor';
+import ChartLegend from './ChartLegend';
+import { LARGEST_TEXT_SCALE } from './marks';
+import PointReadout from './PointReadout';
+
+// A finger that moves sideways reads the chart; one that moves up or down scrolls the page.
+const SIDEWAYS_ONLY = { activeOffsetX: [-6, 6], failOffsetY: [-8, 8] };
+
+/** A chart with axes and a legend, whose points a tap or a sideways drag reads. */
+export default function TouchChart({
+  series,
+  info,
+  panel,
+  summary,
+  width,
+  height,
+}) {
+  const { fontScale } = useWindowDimensions();
+  const textScale = Math.min(fontScale, LARGEST_TEXT_SCALE);
+  const layout = useMemo(
+    () =>
+      chartLayout(series, info, panel, {
+        width,
+        height,
+        textScale,
+        hasAxes: true,
+      }),
+    [series, info, panel, width, height, textScale],
+  );
+
+  const [touchedAt, setTouchedAt] = useState(null);
+  const point = touchedAt === null ? null : nearestPoint(series, touchedAt);
+  const reading = {
+    disableReanimated: true,
+    onActivate: ({ x }) => setTouchedAt(layout.x.invert(x)),
+  };
+  const gesture = useCompetingGestures(
+    usePanGesture({
+      ...reading,
+      ...SIDEWAYS_ONLY,
+      onUpdate: reading.onActivate,
+      testID: 'chart-drag',
+    }),
+    useTapGesture({ ...reading, maxDuration: 10 * SECOND, maxDistance: 8 }),
+  );
+
+  return (
+    <View>
+      <PointReadout
+        point={point}
+        series={series}
+        info={info}
+        panel={panel}
+        textScale={textScale}
+      />
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View accessible role="img" aria-label={summary} collapsable={false}>
+          <ChartCanvas layout={layout} colour={panel.colour} />
+          <AxisLabels layout={layout} />
+          {point && (
+            <ChartCursor layout={layout} point={point} colour={panel.colour} />
+          )}
+        </View>
+      </GestureDetector>
+      <ChartLegend colour={panel.colour} limits={layout.limits} />
+    </View>
+  );
+}
