@@ -1,0 +1,53 @@
+import { useSelector } from 'react-redux';
+import { useScan } from '../../hooks/useScan';
+import { selectIsRejected } from '../../store/slices/connection';
+import EmptyState from '../common/EmptyState';
+import ActionButton from '../common/ActionButton';
+import MutedText from '../common/MutedText';
+import Placeholder from '../common/Placeholder';
+import RestorePlan from './RestorePlan';
+
+const WHY = 'A restore needs to see which devices this installation has.';
+
+/** Scans the installation, then shows what restoring `backup` on it will do. */
+export default function RestoreReview({ backup, onRestored, onReconnect }) {
+  const scan = useScan();
+  const isRejected = useSelector(selectIsRejected);
+
+  if (scan.isSuccess && !scan.isFetching) {
+    return <RestorePlan backup={backup} onRestored={onRestored} />;
+  }
+  if (isRejected) {
+    return (
+      <EmptyState icon="key-alert-outline" title="Token rejected" message={WHY}>
+        <ActionButton onPress={onReconnect}>Reconnect</ActionButton>
+      </EmptyState>
+    );
+  }
+  if (scan.isPaused) {
+    return (
+      <EmptyState
+        icon="wifi-off"
+        title="You are offline"
+        message={`${WHY} It goes on when you are back online.`}
+      />
+    );
+  }
+  if (scan.isError && !scan.isFetching) {
+    return (
+      <EmptyState
+        icon="cloud-alert-outline"
+        title="The scan failed"
+        message={`${scan.error.message}. ${WHY}`}
+      >
+        <ActionButton onPress={() => scan.refetch()}>Try again</ActionButton>
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <MutedText>Looking at this installation’s devices…</MutedText>
+      <Placeholder rows={3} height={88} label="Scanning" />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import PasteCard from '../../components/backup/PasteCard';
+import RestoreReview from '../../components/backup/RestoreReview';
+import ShareCard from '../../components/backup/ShareCard';
+import ActionButton from '../../components/common/ActionButton';
+import Page from '../../components/layout/Page';
+import PageScroll from '../../components/layout/PageScroll';
+import { useBackupForm } from '../../hooks/useBackupForm';
+import { selectInstallation } from '../../store/slices/connection';
+
+const BACK_ACTIONS = ['GO_BACK', 'POP'];
+
+export default function BackupScreen({ navigation }) {
+  const name = useSelector(state => selectInstallation(state)?.name);
+  const [backup, setBackup] = useState(null);
+  const { control, submit, paste } = useBackupForm(setBackup);
+  const cancel = () => setBackup(null);
+
+  // Back leaves the review first, and only then the screen.
+  usePreventRemove(backup !== null, ({ data: { action } }) =>
+    BACK_ACTIONS.includes(action.type) ? cancel() : navigation.dispatch(action),
+  );
+
+  return (
+    <Page title={backup ? 'Review backup' : 'Backup'} subtitle={name}>
+      {backup ? (
+        <PageScroll key="review">
+          <RestoreReview
+            backup={backup}
+            onRestored={() => navigation.popTo('Dashboard')}
+            onReconnect={() => navigation.navigate('Connect')}
+          />
+          <ActionButton mode="text" onPress={cancel}>
+            Cancel
+          </ActionButton>
+        </PageScroll>
+      ) : (
+        <PageScroll key="start">
+          <ShareCard />
+          <PasteCard control={control} onPaste={paste} onSubmit={submit} />
+        </PageScroll>
+      )}
+    </Page>
+  );
+}
