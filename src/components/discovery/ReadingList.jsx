@@ -1,0 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { usePagePadding } from '../../hooks/usePagePadding';
+import { useWatchInView } from '../../hooks/useWatchInView';
+import DeviceFoot from './DeviceFoot';
+import DeviceHeading from './DeviceHeading';
+import ReadingRow from './ReadingRow';
+
+// `useWatchInView` does the waiting.
+const VIEWABILITY = { minimumViewTime: 0 };
+
+const idOf = row => row.id;
+const typeOf = row => row.type;
+
+/** The rows of `useReadingList`, as a card for each device. */
+export default function ReadingList({
+  list,
+  scan,
+  pickLabel,
+  onPick,
+  header,
+  empty,
+}) {
+  const { rows, added, appliedFilters, toggleFold } = list;
+  const { background } = useTheme().colors;
+  const { paddingHorizontal, paddingBottom } = usePagePadding();
+  const scroller = useRef(null);
+  const [previewedId, setPreviewedId] = useState(null);
+  const onViewableItemsChanged = useWatchInView(rows);
+  const headingPlaces = useMemo(() => placesOfDevices(rows), [rows]);
+
+  useEffect(() => {
+    scroller.current.scrollToOffset({ offset: 0, animated: false });
+  }, [appliedFilters]);
+
+  const preview = useCallback(readingId => {
+    Keyboard.dismiss();
+    setPreviewedId(readingId);
+  }, []);
+
+  // Folding hundreds of rows away would leave the owner far down the list.
+  function fold({ device, isUnfolded }) {
+    const place = rows.indexOf(device);
+    if (isUnfolded && place < scroller.current.getFirstVisibleIndex()) {
+      scroller.current.scrollToIndex({ index: place });
+    }
+    toggleFold(device.id);
+  }
+
+  function renderRow({ item: row }) {
+    return (
+      <View style={{ paddingHorizontal, backgroundColor: background }}>
+        {row.type === 'device' && <DeviceHeading device={row} />}
+        {row.type === 'reading' && (
+          <ReadingRow
+            reading={row}
+            scan={scan}
+            isAdded={added.has(row.id)}
+            isPreviewed={row.id === previewedId}
+            pickLabel={pickLabel}
+            onPick={onPick}
+            onPreview={preview}
+          />
+        )}
+        {row.type === 'foot' && <DeviceFoot foot={row} onToggle={fold} />}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={scroller}
+      testID="reading-list"
+      data={rows}
+      keyExtractor={idOf}
+      getItemType={typeOf}
+      renderItem={renderRow}
+      stickyHeaderIndices={headingPlaces}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      viewabilityConfig={VIEWABILITY}
+      onViewableItemsChanged={onViewableItemsChanged}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+}
+
+function placesOfDevices(rows) {
+  const places = [];
+  rows.forEach((row, place) => {
+    if (row.type === 'device') {
+      places.push(place);
+    }
+  });
+  return places;
+}
