@@ -1,5 +1,5 @@
 import { convertPanel } from './convertPanel';
-import { MAX_LABEL_LENGTH, panelSchema } from './panelSchema';
+import { MAX_NAME_LENGTH, panelSchema } from './panelSchema';
 import { numberToText, parseNumber } from './parseNumber';
 import { THRESHOLD_FIELDS, thresholdErrors } from './thresholds';
 import { convert } from './units';
@@ -102,5 +102,5 @@ export function convertForm(values, info, unit, lastOrigins = {}) {
 
 export function labelOfCopy(label) {
   const copy = `${label.trim()} copy`;
-  return copy.length <= MAX_LABEL_LENGTH ? copy : label;
+  return copy.length <= MAX_NAME_LENGTH ? copy : label;
 }

@@ -1,17 +1,11 @@
-import { changeSection, GENERAL_NAME, savePanel } from './dashboardEdits';
+import { changeSection, isGeneral, savePanel } from './dashboardEdits';
 import { exceedsGaugeLimit } from './gaugeLimit';
-import { sectionNameKey } from './sectionName';
-
-export const findGeneral = sections =>
-  sections.find(
-    ({ name }) => sectionNameKey(name) === sectionNameKey(GENERAL_NAME),
-  );
 
 /** Beside the device's other panels, else in General, which is null until it is made. */
 export function suggestSectionId({ sections, panels }, deviceId) {
   return (
     panels.find(panel => panel.deviceId === deviceId)?.sectionId ??
-    findGeneral(sections)?.id ??
+    sections.find(isGeneral)?.id ??
     null
   );
 }

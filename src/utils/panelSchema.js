@@ -3,7 +3,7 @@ import { PANEL_KINDS } from '../config/panelKinds';
 import { isListed, splitReadingId } from './readingId';
 import { thresholdErrors } from './thresholds';
 
-export const MAX_LABEL_LENGTH = 40;
+export const MAX_NAME_LENGTH = 40;
 export const MAX_UNIT_LENGTH = 16;
 export const MAX_DECIMALS = 3;
 
@@ -16,6 +16,9 @@ const oneLine = () =>
   string().transform(text =>
     typeof text === 'string' ? text.replace(/\s+/g, ' ').trim() : text,
   );
+
+const name = () =>
+  oneLine().max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`);
 
 const limit = () =>
   number()
@@ -37,6 +40,8 @@ function hasOrderedLimits(panel, { path, createError }) {
   return errors.length === 0 || new ValidationError(errors);
 }
 
+export const sectionNameSchema = name().required('Enter a name');
+
 /**
  * A valid stored panel. Its range and thresholds are in its own `unit`, and
  * without a `sectionId` it is saved to General.
@@ -53,9 +58,7 @@ export const panelSchema = object({
   kind: string()
     .required()
     .oneOf(PANEL_KINDS.map(({ kind }) => kind)),
-  label: oneLine()
-    .required('Enter a label')
-    .max(MAX_LABEL_LENGTH, `Use at most ${MAX_LABEL_LENGTH} characters`),
+  label: name().required('Enter a label'),
   unit: oneLine()
     .defined()
     .max(MAX_UNIT_LENGTH, `Use at most ${MAX_UNIT_LENGTH} characters`),

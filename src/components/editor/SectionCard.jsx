@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectDashboard } from '../../store/slices/dashboards';
-import { GENERAL_NAME } from '../../utils/dashboardEdits';
-import { findGeneral } from '../../utils/panelPlacement';
+import { GENERAL_NAME, isGeneral } from '../../utils/dashboardEdits';
 import SectionNameDialog from '../arrange/SectionNameDialog';
 import ActionButton from '../common/ActionButton';
 import Card from '../common/Card';
@@ -14,7 +13,7 @@ const GENERAL_TO_BE = { id: null, name: GENERAL_NAME };
 export default function SectionCard({ value, onChange }) {
   const sections = useSelector(state => selectDashboard(state).sections);
   const [isNaming, setIsNaming] = useState(false);
-  const offered = findGeneral(sections)
+  const offered = sections.some(isGeneral)
     ? sections
     : [...sections, GENERAL_TO_BE];
 
