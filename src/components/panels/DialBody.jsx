@@ -10,7 +10,7 @@ export default function DialBody({ panel, look, sizes, inks, selectView }) {
   const { face, thickness, pointAt } = gaugeShape(panel.kind, dial);
   const foot = pointAt(0, thickness / 2);
   const underFeet = panel.kind === 'gaugeArc' && {
-    top: foot.y + 5 - dial,
+    marginTop: foot.y + 5 - dial,
     paddingHorizontal: foot.x - 8,
   };
 
@@ -24,6 +24,7 @@ export default function DialBody({ panel, look, sizes, inks, selectView }) {
             width={Math.floor(face * 0.94)}
             height={Math.round(face * 0.48)}
             unitBelow={Math.max(12, Math.round(face * 0.14))}
+            align="center"
             inks={inks}
           />
         </View>

@@ -16,7 +16,7 @@ export default function Readout(props) {
 }
 
 // Renders for every changed value, so it holds nothing but plain text.
-function Figures({ selectView, width, height, unitBelow, inks }) {
+function Figures({ selectView, width, height, unitBelow, align, inks }) {
   const { text, unit } = useSelector(
     state => selectView(state).shown,
     shallowEqual,
@@ -35,8 +35,7 @@ function Figures({ selectView, width, height, unitBelow, inks }) {
         numberOfLines={Math.floor(height / lineHeight)}
         style={[
           styles.number,
-          unitBelow && styles.centred,
-          { fontSize, lineHeight, color: inks.number },
+          { fontSize, lineHeight, textAlign: align, color: inks.number },
         ]}
       >
         {lines.join('\n')}
@@ -67,7 +66,6 @@ function Figures({ selectView, width, height, unitBelow, inks }) {
 const styles = StyleSheet.create({
   box: { justifyContent: 'center' },
   number: { fontWeight: '700', fontVariant: ['tabular-nums'] },
-  centred: { textAlign: 'center' },
   unit: { fontWeight: '500' },
   unitBelow: { marginTop: -3, fontWeight: '500', textAlign: 'center' },
 });

@@ -1,12 +1,20 @@
+import { StyleSheet, View } from 'react-native';
 import Readout from './Readout';
 
+/** The large number, halfway down a card that a neighbour has made taller. */
 export default function ValueBody({ sizes, inks, selectView }) {
   return (
-    <Readout
-      selectView={selectView}
-      width={sizes.inner}
-      height={sizes.largeNumber}
-      inks={inks}
-    />
+    <View style={styles.body}>
+      <Readout
+        selectView={selectView}
+        width={sizes.inner}
+        height={sizes.largeNumber}
+        inks={inks}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { flexGrow: 1, justifyContent: 'center' },
+});

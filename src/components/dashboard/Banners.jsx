@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useRuntime } from '../../hooks/useRuntime';
+import { selectIsRejected } from '../../store/slices/connection';
+import AlarmBanner from '../alerts/AlarmBanner';
+import Notice from '../common/Notice';
+
+/** Whatever needs the owner's attention, above the panels. */
+export default function Banners({ onReconnect }) {
+  const { saveNow } = useRuntime();
+  const isRejected = useSelector(selectIsRejected);
+  const isUnsaved = useSelector(state => state.session.hasUnsavedChanges);
+  const hasUnread = useSelector(state => state.session.hasUnreadRecords);
+
+  return (
+    <View style={styles.banners}>
+      {isRejected && (
+        <Notice tone="critical" action="Reconnect" onAction={onReconnect}>
+          Your access token was rejected, so values have stopped. Your dashboard
+          is kept.
+        </Notice>
+      )}
+      <AlarmBanner />
+      {isUnsaved && (
+        <Notice tone="warning" action="Try again" onAction={() => saveNow()}>
+          Your latest changes could not be saved. This phone may be out of
+          space.
+        </Notice>
+      )}
+      {hasUnread && (
+        <Notice tone="warning">
+          Some saved data could not be read, and is left as it is. Your
+          dashboard is safe. Restart Driftwatt to try again.
+        </Notice>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banners: { paddingTop: 8, gap: 8 },
+});

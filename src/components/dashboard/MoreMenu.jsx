@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge, Menu, useTheme } from 'react-native-paper';
+import { useSelector } from 'react-redux';
+import { CARD_RADIUS } from '../../config/layout';
+import { useUnreadAlerts } from '../../hooks/useUnreadAlerts';
+import HeroButton from '../layout/HeroButton';
+import LayoutDialog from './LayoutDialog';
+
+const MOST_ON_BADGE = 99;
+
+/** The Dashboard's overflow menu. `onOpen` gets the name of a route. */
+export default function MoreMenu({ onOpen }) {
+  const unread = useUnreadAlerts();
+  const hasWeather = useSelector(state => state.settings.weatherEnabled);
+  /** null | 'menu' | 'layout' */
+  const [showing, setShowing] = useState(null);
+  const close = () => setShowing(null);
+  const open = route => () => {
+    close();
+    onOpen(route);
+  };
+
+  return (
+    <>
+      <Menu
+        visible={showing === 'menu'}
+        onDismiss={close}
+        anchorPosition="bottom"
+        contentStyle={styles.menu}
+        anchor={
+          <View>
+            <HeroButton
+              icon="dots-vertical"
+              label="More options"
+              accessibilityHint={unreadHint(unread)}
+              onPress={() => setShowing('menu')}
+            />
+            <UnreadCount count={unread} style={styles.onButton} />
+          </View>
+        }
+      >
+        <Item
+          title="Sections"
+          leadingIcon="format-list-group"
+          onPress={open('Sections')}
+        />
+        <Item
+          title="Layout"
+          leadingIcon="view-grid-outline"
+          onPress={() => setShowing('layout')}
+        />
+        <Item
+          title="Energy"
+          leadingIcon="lightning-bolt-outline"
+          onPress={open('Energy')}
+        />
+        <View>
+          <Item
+            title="Alerts"
+            leadingIcon="bell-outline"
+            accessibilityLabel={
+              unread > 0 ? `Alerts, ${unread} unread` : 'Alerts'
+            }
+            onPress={open('Alerts')}
+          />
+          <UnreadCount count={unread} style={styles.onItem} />
+        </View>
+        {hasWeather && (
+          <Item
+            title="Weather & Map"
+            leadingIcon="weather-partly-cloudy"
+            onPress={open('Weather')}
+          />
+        )}
+        <Item
+          title="Settings"
+          leadingIcon="cog-outline"
+          onPress={open('Settings')}
+        />
+      </Menu>
+      {showing === 'layout' && <LayoutDialog onClose={close} />}
+    </>
+  );
+}
+
+const unreadHint = count => (count > 0 ? `Unread alerts: ${count}` : undefined);
+
+function Item(props) {
+  return <Menu.Item accessibilityLabel={props.title} {...props} />;
+}
+
+function UnreadCount({ count, style }) {
+  const { colors } = useTheme();
+  const inks = { backgroundColor: colors.criticalOnHero, color: colors.hero };
+  return count > 0 ? (
+    <View aria-hidden style={[styles.count, style]}>
+      <Badge allowFontScaling={false} style={[styles.badge, inks]}>
+        {count > MOST_ON_BADGE ? `${MOST_ON_BADGE}+` : count}
+      </Badge>
+    </View>
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  menu: { borderRadius: CARD_RADIUS },
+  count: { position: 'absolute', pointerEvents: 'none' },
+  onButton: { top: 2, right: 0 },
+  onItem: { top: 14, right: 10 },
+  badge: { fontSize: 11, lineHeight: 20, fontWeight: '700' },
+});

@@ -1,0 +1,53 @@
+import { formatAge } from './formatTime';
+
+/** What the status pill says, with its colour's name in the theme. */
+export const STATUSES = {
+  live: { word: 'Live', icon: 'access-point', ink: 'goodOnHero' },
+  polling: { word: 'Polling', icon: 'cloud-sync-outline', ink: 'onHero' },
+  stale: { word: 'Stale', icon: 'clock-alert-outline', ink: 'warningOnHero' },
+  offline: { word: 'Offline', icon: 'wifi-off', ink: 'criticalOnHero' },
+  connecting: { word: 'Connecting', icon: 'timer-sand', ink: 'onHeroMuted' },
+};
+
+/** When the newest data was measured, in words. Live data needs no time. */
+export function lastUpdateText(status, measuredAt, now) {
+  if (status === 'live') {
+    return 'Updated just now';
+  }
+  if (measuredAt === null) {
+    return 'No data yet';
+  }
+  const verb = status === 'polling' ? 'Updated' : 'Last heard';
+  return `${verb} ${formatAge(measuredAt, now)}`;
+}
+
+const GREY = 'Grey values are the last ones known, and may have changed.';
+
+/** Why the app is in this state, and what that means for the values on screen. */
+export function explainStatus(facts) {
+  switch (facts.status) {
+    case 'live':
+      return facts.dataSaver
+        ? 'Your installation is answering. With Data saver on, values are read every 20 seconds.'
+        : 'Your installation is sending each change as it happens.';
+    case 'polling':
+      return `The live feed is not getting through, so Driftwatt asks the portal for the latest upload every ${facts.pollSeconds} seconds. Each panel shows the age of its value.`;
+    case 'stale':
+      return `${staleCause(facts)} ${GREY}`;
+    case 'offline':
+      return facts.isOnline
+        ? `The portal cannot be reached from this network. ${GREY}`
+        : `This phone has no network. ${GREY}`;
+    default:
+      return 'Driftwatt is reaching your installation. Values stay grey until it confirms them.';
+  }
+}
+
+function staleCause({ isRejected, pollProblem }) {
+  if (isRejected) {
+    return 'The portal no longer accepts your access token.';
+  }
+  return pollProblem
+    ? `${pollProblem}.`
+    : 'Your installation has stopped reporting: check its power and its internet link.';
+}
