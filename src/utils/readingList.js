@@ -51,7 +51,3 @@ export function deviceTypesIn(index) {
   );
   return [...byService.values()];
 }
-
-export function countReadings(count) {
-  return count === 1 ? '1 reading' : `${count} readings`;
-}

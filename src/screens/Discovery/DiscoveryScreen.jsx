@@ -17,8 +17,8 @@ import { usePagePadding } from '../../hooks/usePagePadding';
 import { useReadingList } from '../../hooks/useReadingList';
 import { useScan } from '../../hooks/useScan';
 import { selectCatalog } from '../../store/slices/catalogs';
+import { countOf } from '../../utils/countOf';
 import { formatAge } from '../../utils/formatTime';
-import { countReadings } from '../../utils/readingList';
 
 /** Picks the reading for a new panel, or with `relinkPanelId` for an existing one. */
 export default function DiscoveryScreen({ navigation, route }) {
@@ -85,7 +85,7 @@ export default function DiscoveryScreen({ navigation, route }) {
       title={panelId ? 'Choose a reading' : 'System Discovery'}
       subtitle={
         list.hasReadings &&
-        `${countReadings(list.count)} · ${isScanning ? 'scanning…' : `scanned ${scanAge}`}`
+        `${countOf(list.count, 'reading')} · ${isScanning ? 'scanning…' : `scanned ${scanAge}`}`
       }
       actions={
         <HeroButton
