@@ -1,4 +1,5 @@
 import { v4 as uuid } from 'uuid';
+import { idsWithMoved } from './arrangement';
 import { sectionNameKey } from './sectionName';
 
 /*
@@ -46,6 +47,15 @@ export function orderPanels(dashboard, panelIds) {
   return { ...dashboard, panels: reorder(dashboard.panels, panelIds) };
 }
 
+/** Moves the panel to `index` among those of its section. */
+export function placePanel(dashboard, panelId, index) {
+  const moved = dashboard.panels.find(({ id }) => id === panelId);
+  const siblings = dashboard.panels.filter(
+    ({ sectionId }) => sectionId === moved?.sectionId,
+  );
+  return orderPanels(dashboard, idsWithMoved(siblings, panelId, index));
+}
+
 export function addSection(dashboard, { id, name }) {
   const section = { id, name, collapsed: false };
   return { ...dashboard, sections: [...dashboard.sections, section] };
@@ -67,14 +77,34 @@ export function orderSections(dashboard, sectionIds) {
   return { ...dashboard, sections: reorder(dashboard.sections, sectionIds) };
 }
 
-/** The section's panels move to General, unless `withPanels` deletes them too. */
+export function placeSection(dashboard, sectionId, index) {
+  const ids = idsWithMoved(dashboard.sections, sectionId, index);
+  return orderSections(dashboard, ids);
+}
+
+/**
+ * The section that takes over a deleted one's panels: General, which has no
+ * `id` until it is made. General leaves its own to the first other, if any.
+ */
+export function heirOf({ sections }, sectionId) {
+  const general = sections.find(isGeneral) ?? { id: null, name: GENERAL_NAME };
+  return general.id === sectionId
+    ? sections.find(({ id }) => id !== sectionId)
+    : general;
+}
+
+/** The section's panels go last in its heir, unless `withPanels` deletes them too. */
 export function deleteSection(dashboard, sectionId, { withPanels }) {
+  const isInside = panel => panel.sectionId === sectionId;
+  const heirId = heirOf(dashboard, sectionId)?.id;
+  const others = dashboard.panels.filter(panel => !isInside(panel));
+  const moved = dashboard.panels
+    .filter(isInside)
+    .map(panel => ({ ...panel, sectionId: heirId }));
   return houseInGeneral({
     ...dashboard,
     sections: without(dashboard.sections, sectionId),
-    panels: withPanels
-      ? dashboard.panels.filter(panel => panel.sectionId !== sectionId)
-      : dashboard.panels,
+    panels: withPanels ? others : [...others, ...moved],
   });
 }
 

@@ -24,15 +24,6 @@ export default function RestoreReview({ backup, onRestored, onReconnect }) {
       </EmptyState>
     );
   }
-  if (scan.isPaused) {
-    return (
-      <EmptyState
-        icon="wifi-off"
-        title="You are offline"
-        message={`${WHY} It goes on when you are back online.`}
-      />
-    );
-  }
   if (scan.isError && !scan.isFetching) {
     return (
       <EmptyState

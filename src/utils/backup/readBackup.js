@@ -1,7 +1,7 @@
 import { array, boolean, number, object, string } from 'yup';
-import { panelSchema, sectionNameSchema } from '../panelSchema';
+import { panelSchema } from '../panelSchema';
 import { splitReadingId } from '../readingId';
-import { sectionNameKey } from '../sectionName';
+import { sectionName, sectionNameKey } from '../sectionName';
 import { BackupError } from './BackupError';
 import { unseal } from './envelope';
 import { rowToPanel } from './panelRows';
@@ -24,7 +24,7 @@ const deviceSchema = object({
 }).required();
 
 const sectionSchema = object({
-  name: sectionNameSchema.matches(/\S/),
+  name: sectionName.matches(/\S/),
   collapsed: boolean().required(),
   rows: array()
     .required()

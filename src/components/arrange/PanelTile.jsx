@@ -1,0 +1,108 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { CARD_RADIUS, CARD_SHADOW, TOUCH_TARGET } from '../../config/layout';
+import { PANEL_KINDS } from '../../config/panelKinds';
+import Glyph from '../common/Glyph';
+import Tappable from '../common/Tappable';
+import { stepActions } from './stepActions';
+
+const BORDER = 2;
+const INSET = 10;
+const LABEL_LINES = 2;
+const LINE_HEIGHT = 20;
+const MAX_FONT_SCALE = 1.6;
+
+/** Every tile has this height, so the edit mode is laid out without measuring. */
+export function tileHeightAt(fontScale) {
+  const label = LABEL_LINES * LINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
+  return 2 * BORDER + INSET + Math.ceil(label) + TOUCH_TARGET;
+}
+
+/** A panel while it is being arranged: its name, kind and colour, and no value. */
+function PanelTile({ panel, index, count, height, isMarked, onPlace, onMove }) {
+  const { colors } = useTheme();
+  const kind = PANEL_KINDS.find(each => each.kind === panel.kind);
+  const frame = {
+    height,
+    backgroundColor: colors.surface,
+    borderColor: isMarked ? colors.accent : colors.surface,
+  };
+
+  return (
+    <View style={[styles.tile, frame]}>
+      <View
+        accessible
+        testID="tile"
+        aria-label={`${panel.label}, ${kind.name}, ${index + 1} of ${count}`}
+        {...stepActions(index, count, to => onPlace(panel, to))}
+        style={styles.name}
+      >
+        <Text
+          variant="titleSmall"
+          numberOfLines={LABEL_LINES}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.label}
+        >
+          {panel.label}
+        </Text>
+        <Glyph name="drag" color={colors.outline} />
+      </View>
+      <View style={styles.foot}>
+        <View style={[styles.disc, { backgroundColor: panel.colour }]}>
+          <Glyph name={kind.icon} size={18} color={colors.onHero} />
+        </View>
+        <Tappable
+          aria-label={`Move to…, ${panel.label}`}
+          onPress={() => onMove(panel.id)}
+          style={styles.move}
+        >
+          <Text
+            variant="labelLarge"
+            maxFontSizeMultiplier={1.2}
+            style={{ color: colors.secondary }}
+          >
+            Move to…
+          </Text>
+        </Tappable>
+      </View>
+    </View>
+  );
+}
+
+export default memo(PanelTile);
+
+const styles = StyleSheet.create({
+  tile: {
+    borderWidth: BORDER,
+    borderRadius: CARD_RADIUS,
+    boxShadow: CARD_SHADOW,
+  },
+  name: {
+    flex: 1,
+    flexDirection: 'row',
+    paddingTop: INSET,
+    paddingLeft: INSET,
+    paddingRight: 4,
+  },
+  label: { flex: 1, fontWeight: '700', lineHeight: LINE_HEIGHT },
+  foot: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: INSET,
+  },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 28,
+    height: 28,
+    borderRadius: 14,
+  },
+  move: {
+    justifyContent: 'center',
+    height: TOUCH_TARGET,
+    paddingLeft: 4,
+    paddingRight: INSET,
+  },
+});
