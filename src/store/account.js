@@ -8,17 +8,29 @@ import { tokenLoaded } from './slices/session';
 const TOKEN_NAME = 'portalToken';
 
 /** Holds the token, out of the store, and asks the portal with it. */
-export function createAccount({ services, store, storedData, dataMeter }) {
-  const { keystore, portal } = services;
+export function createAccount({
+  services,
+  store,
+  storedData,
+  dataMeter,
+  queryClient,
+}) {
+  const { keystore, notifications, portal } = services;
   let token = null;
+  // Counts the accounts that have left, so that their late replies are dropped.
+  let departures = 0;
 
   function readerFor(someToken, signal) {
+    const departuresBefore = departures;
     return async (path, params) => {
       const reply = await portal.get(path, {
         token: someToken,
         params,
         signal,
       });
+      if (departures !== departuresBefore) {
+        throw new Error('The account was changed during the request');
+      }
       dataMeter.add(reply.bytes);
       return reply;
     };
@@ -55,9 +67,22 @@ export function createAccount({ services, store, storedData, dataMeter }) {
       throw new Error('This phone could not store the token – try again');
     });
 
+    const { userId } = store.getState().connection;
+    if (userId !== null && userId !== user.userId) {
+      leaveAccount();
+    }
     token = typedToken;
     store.dispatch(signedIn({ ...user, installations, at: Date.now() }));
     await storedData.save();
+  }
+
+  // What an account stored is keyed by its user id, and stays for its return.
+  function leaveAccount() {
+    departures += 1;
+    queryClient.clear();
+    notifications.clear().catch(() => {
+      // A notification that stays is no reason to refuse the sign-in.
+    });
   }
 
   /** Takes the token from the keystore. Rejects while the keystore is locked. */
@@ -77,9 +102,12 @@ export function createAccount({ services, store, storedData, dataMeter }) {
     }
   }
 
+  /** Removes the token, and ends all that uses it. Rejects while the keystore is locked. */
   async function forgetToken() {
     await keystore.remove(TOKEN_NAME);
     token = null;
+    departures += 1;
+    store.dispatch(tokenRejected());
   }
 
   return { reader, signIn, loadToken, forgetToken, getToken: () => token };

@@ -1,0 +1,23 @@
+import { useServices } from '../../hooks/useRuntime';
+import { useWeatherSwitch } from '../../hooks/useWeatherSwitch';
+import Card from '../common/Card';
+import SwitchRow from '../common/SwitchRow';
+import LocationDeniedNotice from '../weather/LocationDeniedNotice';
+
+export default function WeatherSwitchCard() {
+  const { weather } = useServices();
+  const { isOn, change, isDenied, openSettings } = useWeatherSwitch();
+  const offer = weather ? 'the weather and how far' : 'how far';
+
+  return (
+    <Card title="Location">
+      <SwitchRow
+        label="Weather & Map"
+        description={`Shows ${offer} you are from your installation, in the dashboard’s menu. This phone’s position is never stored, and switching off erases the installation’s.`}
+        value={isOn}
+        onChange={change}
+      />
+      {isDenied && <LocationDeniedNotice onOpenSettings={openSettings} />}
+    </Card>
+  );
+}

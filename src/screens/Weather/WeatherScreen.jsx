@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import Choices from '../../components/common/Choices';
+import Notice from '../../components/common/Notice';
+import Page from '../../components/layout/Page';
+import PageScroll from '../../components/layout/PageScroll';
+import LocationDeniedNotice from '../../components/weather/LocationDeniedNotice';
+import MapCard from '../../components/weather/MapCard';
+import PositionsCard from '../../components/weather/PositionsCard';
+import WeatherCard from '../../components/weather/WeatherCard';
+import { useInstallationFix } from '../../hooks/useInstallationFix';
+import { useNow } from '../../hooks/useNow';
+import { usePhoneFix } from '../../hooks/usePhoneFix';
+import { useServices } from '../../hooks/useRuntime';
+import { useSetting } from '../../hooks/useSetting';
+import { useSky } from '../../hooks/useSky';
+import { selectInstallation } from '../../store/slices/connection';
+
+const PLACE_CHOICES = [
+  { value: 'installation', label: 'Installation', icon: 'map-marker' },
+  { value: 'phone', label: 'This phone', icon: 'cellphone-marker' },
+];
+
+export default function WeatherScreen() {
+  const { MapView } = useServices();
+  const name = useSelector(state => selectInstallation(state)?.name);
+  const [units] = useSetting('units');
+  const [chosenId, choose] = useState('installation');
+  const now = useNow();
+  const installationFix = useInstallationFix(now);
+  const { fix: phoneFix, retry, openSettings } = usePhoneFix(now);
+
+  const installation = {
+    id: 'installation',
+    title: name,
+    fix: installationFix,
+  };
+  const phone = { id: 'phone', title: 'This phone', fix: phoneFix };
+  const located = [installation, phone].filter(({ fix }) => fix.position);
+  const place = located.find(({ id }) => id === chosenId) ?? located[0];
+  const { weather, radar } = useSky(place, now);
+
+  return (
+    <Page title="Weather & Map">
+      <PageScroll>
+        {phoneFix.state === 'denied' && (
+          <LocationDeniedNotice onOpenSettings={openSettings} />
+        )}
+        {weather.hasSource && located.length > 1 && (
+          <Choices
+            label="Weather for"
+            options={PLACE_CHOICES}
+            value={place.id}
+            onChange={choose}
+          />
+        )}
+        {weather.hasSource ? (
+          <WeatherCard
+            place={place}
+            weather={weather}
+            units={units}
+            now={now}
+          />
+        ) : (
+          <Notice>This version has no weather or radar source.</Notice>
+        )}
+        {MapView && located.length > 0 && (
+          <MapCard MapView={MapView} places={located} radar={radar} now={now} />
+        )}
+        <PositionsCard
+          installation={installation}
+          phone={phone}
+          speedUnit={units.speed}
+          now={now}
+          onLocate={retry}
+        />
+      </PageScroll>
+    </Page>
+  );
+}
