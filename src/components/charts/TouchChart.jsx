@@ -16,8 +16,8 @@ import ChartLegend from './ChartLegend';
 import { LARGEST_TEXT_SCALE } from './marks';
 import PointReadout from './PointReadout';
 
-// A finger that moves sideways reads the chart; one that moves up or down scrolls the page.
-const SIDEWAYS_ONLY = { activeOffsetX: [-6, 6], failOffsetY: [-8, 8] };
+// A finger that moves this far sideways reads the chart; up or down, it scrolls the page.
+const SLACK = 7;
 
 /** A chart with axes and a legend, whose points a tap or a sideways drag reads. */
 export default function TouchChart({
@@ -41,20 +41,25 @@ export default function TouchChart({
     [series, info, panel, width, height, textScale],
   );
 
-  const [touchedAt, setTouchedAt] = useState(null);
-  const point = touchedAt === null ? null : nearestPoint(series, touchedAt);
-  const reading = {
-    disableReanimated: true,
-    onActivate: ({ x }) => setTouchedAt(layout.x.invert(x)),
-  };
+  const [touchedX, setTouchedX] = useState(null);
+  const point =
+    touchedX === null ? null : nearestPoint(series, layout.x.invert(touchedX));
+  const readAt = ({ x }) => setTouchedX(x);
   const gesture = useCompetingGestures(
     usePanGesture({
-      ...reading,
-      ...SIDEWAYS_ONLY,
-      onUpdate: reading.onActivate,
       testID: 'chart-drag',
+      activeOffsetX: [-SLACK, SLACK],
+      failOffsetY: [-SLACK, SLACK],
+      runOnJS: true,
+      onActivate: readAt,
+      onUpdate: readAt,
     }),
-    useTapGesture({ ...reading, maxDuration: 10 * SECOND, maxDistance: 8 }),
+    useTapGesture({
+      maxDuration: 10 * SECOND,
+      maxDistance: SLACK,
+      runOnJS: true,
+      onActivate: readAt,
+    }),
   );
 
   return (
