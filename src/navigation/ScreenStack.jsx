@@ -1,6 +1,12 @@
-import { NavigationContainer } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
+import FreshAlertBar from '../components/alerts/FreshAlertBar';
+import { useAlertTaps } from '../hooks/useAlertTaps';
 import { SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator();
@@ -10,8 +16,16 @@ const SCREEN_OPTIONS = { headerShown: false, title: 'Driftwatt' };
 
 export default function ScreenStack({ firstScreen }) {
   const theme = useTheme();
+  const navigation = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  const openAlert = useAlertTaps(navigation, isReady);
+
   return (
-    <NavigationContainer theme={theme.navigation}>
+    <NavigationContainer
+      ref={navigation}
+      theme={theme.navigation}
+      onReady={() => setIsReady(true)}
+    >
       <Stack.Navigator
         initialRouteName={firstScreen}
         screenOptions={SCREEN_OPTIONS}
@@ -20,6 +34,7 @@ export default function ScreenStack({ firstScreen }) {
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
+      <FreshAlertBar onOpen={openAlert} />
     </NavigationContainer>
   );
 }

@@ -1,23 +1,100 @@
-import { selectCanAskPortal } from './selectors/status';
-import { selectInstallation } from './slices/connection';
+import { fetchAlarmLog } from '../api/alarmLog';
+import { SECOND } from '../config/constants';
+import { pollPortal } from '../services/poll';
+import { reviewPortalAlarms } from './alerts/portalAlarms';
+import { observe } from './observe';
+import { backgroundChecked } from './slices/alertDelivery';
+import { selectPortalLog } from './slices/alerts';
+import { selectInstallation, selectInstallationId } from './slices/connection';
 import { pollingStopped } from './slices/live';
 import { applyPoll, pollQuery } from './watching/polls';
 
-/** One poll in the OS's background window. */
-export async function checkInBackground(runtime) {
-  const { store, account, queryClient } = runtime;
-  if (!(await runtime.open())) {
+// The OS's window is about 30 s. The last seconds are for notifying and saving.
+const ASK_FOR = 20 * SECOND;
+const FINISH_WITHIN = 24 * SECOND;
+
+/** The task for the OS's background window. It ends in time, and never rejects. */
+export function createBackgroundCheck(runtime) {
+  let lastRequests = null;
+
+  return async function checkInBackground() {
+    // The OS may have frozen the last check halfway.
+    lastRequests?.abort();
+    const requests = new AbortController();
+    lastRequests = requests;
+    const isLatest = () => requests === lastRequests;
+
+    const timers = [setTimeout(() => requests.abort(), ASK_FOR)];
+    const timeIsUp = new Promise(resolve => {
+      timers.push(setTimeout(resolve, FINISH_WITHIN));
+    });
+    const done = Promise.allSettled([check(runtime, requests, isLatest)]);
+    await Promise.race([done, timeIsUp]);
+    timers.forEach(timer => clearTimeout(timer));
+  };
+}
+
+// The open app watches for itself.
+const selectUnattendedId = state =>
+  state.session.isActive ? null : selectInstallationId(state);
+
+async function check(runtime, requests, isLatest) {
+  const { store, notifier } = runtime;
+  if (!(await runtime.open()) || !selectUnattendedId(store.getState())) {
     return;
   }
-  await account.loadToken();
+
   const installation = selectInstallation(store.getState());
-  if (!installation || !selectCanAskPortal(store.getState())) {
-    return;
+  let isNeeded = true;
+  const stopObserving = observe(store, selectUnattendedId, id => {
+    if (id !== installation.id) {
+      isNeeded = false;
+      requests.abort();
+    }
+  });
+  const replies = await ask(runtime, installation, requests.signal);
+  stopObserving();
+
+  if (isNeeded && isLatest()) {
+    judge(runtime, installation, replies);
+    await Promise.all([notifier.whenDelivered(), runtime.saveNow()]);
   }
-  const poll = await queryClient.fetchQuery(pollQuery(runtime, installation));
-  if (!store.getState().session.isActive) {
+}
+
+/** Resolves to `{poll, alarmLog}`, without those that could not be had. */
+async function ask(runtime, installation, signal) {
+  const { store, account, queryClient } = runtime;
+  try {
+    await account.loadToken();
+  } catch {
+    // The keystore is locked until the phone's first unlock.
+    return {};
+  }
+  const get = account.reader(signal);
+  const { queryKey } = pollQuery(runtime, installation);
+  const [poll, alarmLog] = await Promise.allSettled([
+    pollPortal(get, installation, queryClient.getQueryData(queryKey)),
+    fetchAlarmLog(get, installation, selectPortalLog(store.getState()).lastId),
+  ]);
+  return { poll: poll.value, alarmLog: alarmLog.value };
+}
+
+function judge(runtime, installation, { poll, alarmLog }) {
+  const { store, queryClient } = runtime;
+  if (poll) {
+    queryClient.setQueryData(pollQuery(runtime, installation).queryKey, poll);
     store.dispatch(applyPoll(poll));
-    store.dispatch(pollingStopped());
   }
-  await runtime.saveNow();
+  if (alarmLog) {
+    reviewPortalAlarms(runtime, alarmLog);
+  }
+  // Nobody keeps these values current from here on.
+  store.dispatch(pollingStopped());
+  store.dispatch(
+    backgroundChecked({
+      installationId: installation.id,
+      at: Date.now(),
+      succeeded: Boolean(poll),
+    }),
+  );
 }

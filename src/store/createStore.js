@@ -1,6 +1,6 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { REMEMBER_REHYDRATED, rememberReducer } from 'redux-remember';
-import { keepLevels } from './listeners/levels';
+import { createReviewMiddleware } from './alerts/review';
 import { createPersistence } from './persistence';
 import { NewerFormatError } from './persistence/format';
 import { rootReducer } from './rootReducer';
@@ -29,7 +29,9 @@ export function createStore(runtime) {
         thunk: { extraArgument: runtime },
         immutableCheck: false,
         serializableCheck: false,
-      }).prepend(listeners.middleware),
+      })
+        .prepend(listeners.middleware)
+        .concat(createReviewMiddleware(runtime)),
     enhancers: getDefault => getDefault().prepend(persistence.enhancer),
   });
 
@@ -52,8 +54,6 @@ export function createStore(runtime) {
     }
     return true;
   }
-
-  keepLevels(listen);
 
   const { save, clear } = persistence;
   return { store, listen, storedData: { load, save, clear } };

@@ -1,8 +1,11 @@
 import { createAccount } from './account';
-import { checkInBackground } from './backgroundCheck';
+import { startAlerts } from './alerts';
+import { createNotifier } from './alerts/notifier';
+import { createBackgroundCheck } from './backgroundCheck';
 import { createStore } from './createStore';
 import { createDataMeter } from './dataMeter';
 import { followPhone } from './followPhone';
+import { followEntitlement } from './purchases';
 import { createQueryClient } from './queryClient';
 import { rememberValues } from './watching/rememberValues';
 import { createWatcher } from './watching/watcher';
@@ -17,8 +20,9 @@ export function createRuntime(services) {
   runtime.queryClient = createQueryClient();
   runtime.dataMeter = createDataMeter(runtime);
   runtime.account = createAccount(runtime);
+  runtime.notifier = createNotifier(runtime);
   runtime.watcher = createWatcher(runtime);
-  runtime.checkInBackground = () => checkInBackground(runtime);
+  runtime.checkInBackground = createBackgroundCheck(runtime);
 
   let opening = null;
 
@@ -37,6 +41,8 @@ export function createRuntime(services) {
 
   function start() {
     followPhone(runtime);
+    startAlerts(runtime);
+    followEntitlement(runtime);
   }
 
   /** Stores the latest values and every other change, and resolves when it has. */

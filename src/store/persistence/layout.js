@@ -1,3 +1,6 @@
+import { alertDelivery } from '../slices/alertDelivery';
+import { alertLog } from '../slices/alertLog';
+import { alerts } from '../slices/alerts';
 import { catalogs } from '../slices/catalogs';
 import { connection } from '../slices/connection';
 import { dashboards } from '../slices/dashboards';
@@ -23,5 +26,8 @@ export const STORED_SLICES = [
   { slice: catalogs, perInstallation: true },
   { slice: lastValues, perInstallation: true },
   { slice: levels, perInstallation: true },
+  { slice: alerts, perInstallation: true },
+  { slice: alertLog, perInstallation: true },
+  { slice: alertDelivery },
   { slice: dataUsage },
 ];

@@ -1,0 +1,50 @@
+import { useActiveAlarms } from '../../hooks/useActiveAlarms';
+import { useAlertCoverage } from '../../hooks/useAlertCoverage';
+import { useAlertPermission } from '../../hooks/useAlertPermission';
+import Notice from '../common/Notice';
+import AlarmCard from './AlarmCard';
+import BlockedNotice from './BlockedNotice';
+import CoverageCard from './CoverageCard';
+
+/** How things stand now: active alarms, what hinders alerts, and what is watched. */
+export default function AlertsSummary({ now, onReconnect }) {
+  const alarms = useActiveAlarms(now);
+  const coverage = useAlertCoverage();
+  const { isUnasked, ask, openSettings } = useAlertPermission();
+
+  return (
+    <>
+      {alarms.map(alarm => (
+        <AlarmCard key={alarm.key} alarm={alarm} now={now} />
+      ))}
+      {coverage.isRejected && (
+        <Notice tone="critical" action="Connect again" onAction={onReconnect}>
+          Alerts need a new access token.
+        </Notice>
+      )}
+      <BlockedNotice />
+      {isUnasked && (
+        <Notice action="Allow" onAction={ask}>
+          Allow notifications to hear of alarms while the app is closed.
+        </Notice>
+      )}
+      {coverage.isScheduled && coverage.isBackgroundDenied && (
+        <Notice
+          tone="warning"
+          action="Allow in settings"
+          onAction={openSettings}
+        >
+          Background refresh is off, so nothing is checked while the app is
+          closed.
+        </Notice>
+      )}
+      {coverage.isPortalLogRefused && (
+        <Notice>
+          The portal does not share its alarm log with your account, so only
+          alarms from the devices themselves appear.
+        </Notice>
+      )}
+      <CoverageCard coverage={coverage} now={now} />
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { formatAge } from '../../utils/formatTime';
+import Card from '../common/Card';
+import Glyph from '../common/Glyph';
+import AlertLimitsNote from './AlertLimitsNote';
+
+/** What is watched, when it was last checked, and what alerts cannot promise. */
+export default function CoverageCard({ coverage, now }) {
+  const { installationName, isRejected } = coverage;
+  const verb = isRejected ? 'Not watching' : 'Watching';
+  return (
+    <Card title={`${verb} ${installationName}`} style={styles.card}>
+      <Fact icon="bell-outline">{watchedWords(coverage)}</Fact>
+      <Fact icon="clock-outline">{checkWords(coverage, now)}</Fact>
+      <AlertLimitsNote />
+    </Card>
+  );
+}
+
+function Fact({ icon, children }) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.fact}>
+      <Glyph name={icon} color={colors.secondary} />
+      <Text variant="bodyMedium" style={styles.words}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+function watchedWords({ isRejected, panelCount, hasOtherInstallations }) {
+  if (isRejected) {
+    return 'The portal no longer accepts your token.';
+  }
+  const watched =
+    panelCount === 0
+      ? 'Its own alarms. No panel has its alert on.'
+      : `Its own alarms and ${panelCount} ${panelCount === 1 ? 'panel' : 'panels'}.`;
+  return hasOtherInstallations
+    ? `${watched} Your other installations are not watched.`
+    : watched;
+}
+
+function checkWords({ isScheduled, lastCheck }, now) {
+  if (!isScheduled) {
+    return 'Background checks are off.';
+  }
+  if (!lastCheck) {
+    return 'No background check has run yet.';
+  }
+  const age = formatAge(lastCheck.at, now);
+  return lastCheck.succeeded
+    ? `Last background check: ${age}.`
+    : `Last background check: ${age}. It got no values.`;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8 },
+  fact: { flexDirection: 'row', gap: 10 },
+  words: { flex: 1 },
+});

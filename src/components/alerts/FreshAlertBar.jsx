@@ -1,0 +1,87 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GAP, GUTTER, TOUCH_TARGET } from '../../config/layout';
+import { useFreshAlert } from '../../hooks/useFreshAlert';
+import Glyph from '../common/Glyph';
+import Tappable from '../common/Tappable';
+import { STATE_LOOKS } from './stateLooks';
+
+/** An alert that has just fired. It stands below the screen, so it covers no button. */
+export default function FreshAlertBar({ onOpen }) {
+  const { colors } = useTheme();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const { notice, dismiss } = useFreshAlert();
+
+  useEffect(() => {
+    if (notice) {
+      AccessibilityInfo.announceForAccessibility(
+        `${notice.title}, ${notice.body}`,
+      );
+    }
+  }, [notice]);
+
+  if (!notice) {
+    return null;
+  }
+  const { icon, ink, ground } = STATE_LOOKS[notice.level];
+  const clear = {
+    paddingBottom: bottom,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+  const tint = { backgroundColor: colors[ground], borderColor: colors[ink] };
+
+  function open() {
+    dismiss();
+    onOpen(notice.data);
+  }
+
+  return (
+    <View style={[styles.bar, clear, tint]}>
+      <Tappable testID="fresh-alert" onPress={open} style={styles.message}>
+        <Glyph name={icon} size={26} color={colors[ink]} />
+        <View style={styles.words}>
+          <Text
+            variant="titleSmall"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}
+          >
+            {notice.title}
+          </Text>
+          <Text
+            variant="bodyMedium"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}
+          >
+            {notice.body}
+          </Text>
+        </View>
+      </Tappable>
+      <Tappable aria-label="Dismiss" onPress={dismiss} style={styles.dismiss}>
+        <Glyph name="close" color={colors.onSurface} />
+      </Tappable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 2 },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: GAP,
+    paddingLeft: GUTTER,
+    gap: GAP,
+  },
+  words: { flex: 1 },
+  title: { fontWeight: '700' },
+  dismiss: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: TOUCH_TARGET + 8,
+  },
+});

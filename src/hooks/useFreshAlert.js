@@ -1,0 +1,32 @@
+import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { SECOND } from '../config/constants';
+import { isWorse } from '../utils/thresholds';
+import { useRuntime } from './useRuntime';
+
+const SHOWN_FOR = 8 * SECOND;
+
+/** The notice of the worst alert that fired in the open app a moment ago, else null. */
+export function useFreshAlert() {
+  const { notifier } = useRuntime();
+  const isActive = useSelector(state => state.session.isActive);
+  const [notice, setNotice] = useState(null);
+
+  useEffect(() => {
+    if (isActive) {
+      return notifier.subscribe(next =>
+        setNotice(shown => (isWorse(shown?.level, next.level) ? shown : next)),
+      );
+    }
+    setNotice(null);
+  }, [notifier, isActive]);
+
+  useEffect(() => {
+    if (notice) {
+      const timer = setTimeout(() => setNotice(null), SHOWN_FOR);
+      return () => clearTimeout(timer);
+    }
+  }, [notice]);
+
+  return { notice, dismiss: () => setNotice(null) };
+}

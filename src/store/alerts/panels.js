@@ -1,0 +1,43 @@
+import { SECOND } from '../../config/constants';
+import { panelReport } from '../../utils/alerts/words';
+import { selectPanelReading } from '../selectors/readings';
+import { selectInstallationId } from '../slices/connection';
+import { levelsChanged, selectHeldLevel } from '../slices/levels';
+import { recordFindings } from './recordFindings';
+
+/** Judges these panels by their current values: the level of each, and its alert. */
+export function reviewPanels(runtime, panels) {
+  const state = runtime.store.getState();
+  const changes = [];
+  const findings = [];
+
+  for (const panel of panels) {
+    const reading = selectPanelReading(state, panel);
+    if (reading.presence !== 'current' || reading.level === null) {
+      continue;
+    }
+    if (reading.level !== selectHeldLevel(state, panel.id)) {
+      changes.push({ panel, level: reading.level });
+    }
+    if (panel.alertEnabled) {
+      findings.push(panelFinding(panel, reading, state.session.isActive));
+    }
+  }
+
+  if (changes.length > 0) {
+    const installationId = selectInstallationId(state);
+    runtime.store.dispatch(levelsChanged({ installationId, changes }));
+  }
+  recordFindings(runtime, findings);
+}
+
+function panelFinding(panel, reading, isAppOpen) {
+  return {
+    key: `panel/${panel.id}`,
+    level: reading.level,
+    // A background check gets one look, and cannot wait to see if it lasts.
+    hold: isAppOpen ? panel.holdSeconds * SECOND : 0,
+    facts: { panelId: panel.id, readingId: panel.readingId },
+    report: () => panelReport(panel, reading),
+  };
+}
