@@ -39,7 +39,7 @@ export function createAccount({
   /** The `get(path, params)` that the functions in api/ take. */
   function reader(signal) {
     return async (path, params) => {
-      if (!selectCanAskPortal(store.getState())) {
+      if (!token || !selectCanAskPortal(store.getState())) {
         throw new PortalError('rejected');
       }
       const usedToken = token;
@@ -102,12 +102,11 @@ export function createAccount({
     }
   }
 
-  /** Removes the token, and ends all that uses it. Rejects while the keystore is locked. */
+  /** Rejects while the keystore is locked. */
   async function forgetToken() {
     await keystore.remove(TOKEN_NAME);
     token = null;
     departures += 1;
-    store.dispatch(tokenRejected());
   }
 
   return { reader, signIn, loadToken, forgetToken, getToken: () => token };

@@ -13,7 +13,7 @@ export default function WeatherSwitchCard() {
     <Card title="Location">
       <SwitchRow
         label="Weather & Map"
-        description={`Shows ${offer} you are from your installation, in the dashboard’s menu. This phone’s position is never stored, and switching off erases the installation’s.`}
+        description={`Adds a screen to the dashboard’s menu that shows ${offer} you are from your installation. This phone’s position is never stored. Switching off erases all stored locations.`}
         value={isOn}
         onChange={change}
       />

@@ -13,6 +13,8 @@ export default function PlaceRow({ place, now }) {
   const { colors } = useTheme();
   const { id, title, fix } = place;
   const color = fix.isCurrent ? colors.onSurface : colors.outOfDate;
+  // The app asks the phone only for its neighbourhood.
+  const isRough = id === 'phone' && fix.position !== null;
 
   return (
     <View testID={`place-${id}`} style={styles.row}>
@@ -28,7 +30,10 @@ export default function PlaceRow({ place, now }) {
             {coordinatesLabel(fix.position)}
           </Text>
         )}
-        <MutedText>{describeFix(fix, now)}</MutedText>
+        <MutedText>
+          {describeFix(fix, now)}
+          {isRough && ' · approximate'}
+        </MutedText>
       </View>
     </View>
   );

@@ -54,8 +54,8 @@ export default function Separation({ phone, installation, speedUnit }) {
         </Text>
         <MutedText>
           {hasBearing
-            ? `Roughly, to the ${compassPoint(bearing)} of you (${bearing}°)`
-            : 'About where you are'}
+            ? `${compassPoint(bearing)} of you (${bearing}°)`
+            : 'about where you are'}
         </MutedText>
         {!isCurrent && <MutedText>Going by the last known position</MutedText>}
       </View>
