@@ -21,16 +21,22 @@ function measuresAlike(info, other) {
 const direction = ({ warnLow, warnHigh }) =>
   Number(warnHigh !== null) - Number(warnLow !== null);
 
-// Fresh water's limits do not suit black water, nor a 12 V battery's the mains.
+// Batteries come in 12, 24 and 48 V, so a range half as high again is another's.
+const SAME_VOLTAGE_RATIO = 1.5;
+
+function isSameVoltage(scale, other) {
+  const ratio = convert(scale.max, scale.unit, other.unit) / other.max;
+  return ratio < SAME_VOLTAGE_RATIO && ratio > 1 / SAME_VOLTAGE_RATIO;
+}
+
+// A 12 V battery's limits do not suit the mains, nor fresh water's black water.
 function limitsSuit(panel, from, to) {
-  const { min, max, unit } = to.suggestion;
-  const isOpposite = direction(from.suggestion) * direction(to.suggestion) < 0;
-  const overlaps =
-    convert(min, unit, panel.unit) < panel.max &&
-    convert(max, unit, panel.unit) > panel.min;
-  const isSameReading =
-    from.info.service === to.info.service && from.info.path === to.info.path;
-  return !isOpposite && (isSameReading || overlaps);
+  if (to.info.quantity === 'voltage') {
+    return [panel, from.suggestion].some(scale =>
+      isSameVoltage(scale, to.suggestion),
+    );
+  }
+  return direction(from.suggestion) * direction(to.suggestion) >= 0;
 }
 
 /**
@@ -56,29 +62,32 @@ export function onDevice(panel, deviceId) {
   return { ...panel, deviceId, readingId };
 }
 
-const looksAlike = (device, other) =>
-  ['service', 'productName', 'customName', 'kind'].every(
-    fact => device[fact] === undefined || device[fact] === other[fact],
-  );
-
-// A twin that the dashboard already shows is a neighbour, not a successor.
-function guessSuccessor(panel, panels, catalog) {
+/** The devices that have the panel's reading, and the same `facts` as its own. */
+function twinsOf(panel, catalog, facts) {
   const { service } = splitReadingId(panel.readingId);
-  const lost = catalog.devices[panel.deviceId] ?? { service };
-  const shown = new Set(panels.map(({ deviceId }) => deviceId));
-  const twins = Object.values(catalog.devices).filter(
+  const lost = catalog.devices[panel.deviceId] ?? {};
+  return Object.values(catalog.devices).filter(
     device =>
-      looksAlike(lost, device) &&
-      !shown.has(device.id) &&
+      device.service === service &&
+      facts.every(
+        fact => lost[fact] === undefined || lost[fact] === device[fact],
+      ) &&
       !isAbsent(catalog, onDevice(panel, device.id).readingId),
   );
-  return twins.length === 1 ? twins[0].id : null;
 }
 
-function chosenSuccessor(panel, chosenId) {
-  const { deviceId, service, path } = splitReadingId(chosenId);
-  const lost = splitReadingId(panel.readingId);
-  return service === lost.service && path === lost.path ? deviceId : null;
+// A twin that the dashboard already shows is a neighbour, not a successor.
+function guessSuccessor(panel, catalog, panels) {
+  const shown = new Set(panels.map(({ deviceId }) => deviceId));
+  const twins = twinsOf(panel, catalog, ['kind', 'productName', 'customName']);
+  const unshown = twins.filter(({ id }) => !shown.has(id));
+  return unshown.length === 1 ? unshown[0] : null;
+}
+
+function chosenSuccessor(panel, catalog, chosenId) {
+  return twinsOf(panel, catalog, ['kind']).find(
+    ({ id }) => onDevice(panel, id).readingId === chosenId,
+  );
 }
 
 /**
@@ -96,11 +105,14 @@ export function findRenumbering({
   if (!lostPanels.includes(panel)) {
     return null;
   }
-  const deviceId =
+  const successor =
     chosenId === panel.readingId
-      ? guessSuccessor(panel, panels, catalog)
-      : chosenSuccessor(panel, chosenId);
+      ? guessSuccessor(panel, catalog, panels)
+      : chosenSuccessor(panel, catalog, chosenId);
+  if (!successor) {
+    return null;
+  }
   const canFollow = lost =>
-    !isAbsent(catalog, onDevice(lost, deviceId).readingId);
-  return deviceId && { deviceId, panels: lostPanels.filter(canFollow) };
+    !isAbsent(catalog, onDevice(lost, successor.id).readingId);
+  return { deviceId: successor.id, panels: lostPanels.filter(canFollow) };
 }

@@ -1,32 +1,42 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GUTTER } from '../../config/layout';
+import { GAP, GUTTER } from '../../config/layout';
 import LivePanel from '../panels/LivePanel';
+import KindPicker from './KindPicker';
 
-const PANEL_WIDTH = 200;
-const STAGE_HEIGHT = 200;
+const WIDEST_PANEL = 174;
+// About that of a ring, the tallest kind, so that the form holds still.
+const HEIGHT_OVER_WIDTH = 58;
 
-/** The panel as it will look, with its live value. */
-export default function DraftPreview({ draft }) {
-  const { width, fontScale } = useWindowDimensions();
+/** The panel as it will look with its live value, beside the kinds it can be. */
+export default function DraftPreview({
+  form: { draft, options, change },
+  isOnHero,
+}) {
+  const screenWidth = useWindowDimensions().width;
+  const width = Math.min(WIDEST_PANEL, (screenWidth - 2 * GUTTER - GAP) / 2);
+
   return (
-    <View testID="preview" style={styles.stage}>
-      <LivePanel
-        panel={draft}
-        width={Math.min(
-          PANEL_WIDTH * Math.max(fontScale, 1),
-          width - 2 * GUTTER,
-        )}
-      />
+    <View style={[styles.stage, isOnHero && styles.onHero]}>
+      <View
+        testID="preview"
+        style={[styles.half, { minHeight: width + HEIGHT_OVER_WIDTH }]}
+      >
+        <LivePanel panel={draft} width={width} />
+      </View>
+      <View style={[styles.half, { width }]}>
+        <KindPicker
+          kinds={options.kinds}
+          value={draft.kind}
+          isOnHero={isOnHero}
+          onChange={kind => change({ kind })}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // One height for every kind, so that the form holds still under the thumb.
-  stage: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: STAGE_HEIGHT,
-    paddingBottom: GUTTER,
-  },
+  stage: { flexDirection: 'row', justifyContent: 'center', gap: GAP },
+  onHero: { paddingBottom: GAP },
+  half: { justifyContent: 'center' },
 });

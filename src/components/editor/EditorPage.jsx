@@ -19,7 +19,7 @@ export default function EditorPage({
   title,
   subtitle,
   actions,
-  draft,
+  form,
   scroll,
   onSave,
   children,
@@ -28,7 +28,7 @@ export default function EditorPage({
   const isKeyboardOpen = useIsKeyboardOpen();
   const isPinned = height / fontScale >= HEIGHT_TO_PIN_PREVIEW;
   const hasSaveBar = height >= HEIGHT_FOR_SAVE_BAR;
-  const preview = <DraftPreview draft={draft} />;
+  const preview = <DraftPreview form={form} isOnHero={isPinned} />;
 
   return (
     <Page

@@ -5,19 +5,28 @@ import { PANEL_KINDS } from '../../config/panelKinds';
 import Glyph from '../common/Glyph';
 import Tappable from '../common/Tappable';
 
-/** The `kinds` that a reading can be drawn as, all in one row of tiles. */
-export default function KindPicker({ kinds, value, onChange }) {
+const ON_PAGE = {
+  chosen: { ink: 'onPrimary', ground: 'primary' },
+  other: { ink: 'primary', ground: 'surface' },
+};
+const ON_HERO = {
+  chosen: { ink: 'hero', ground: 'onHeroMuted' },
+  other: { ink: 'onHero', ground: 'heroCard' },
+};
+
+/** A tile for each of the `kinds` that a reading can be drawn as. */
+export default function KindPicker({ kinds, value, isOnHero, onChange }) {
   const { colors } = useTheme();
+  const tones = isOnHero ? ON_HERO : ON_PAGE;
   const offered = PANEL_KINDS.filter(
     ({ kind }) => kinds.includes(kind) || kind === value,
   );
 
   return (
-    <View role="radiogroup" aria-label="Kind" style={styles.row}>
+    <View role="radiogroup" aria-label="Kind" style={styles.tiles}>
       {offered.map(({ kind, name, icon }) => {
         const isChosen = kind === value;
-        const color = isChosen ? colors.onPrimary : colors.primary;
-        const backgroundColor = isChosen ? colors.primary : colors.surface;
+        const { ink, ground } = isChosen ? tones.chosen : tones.other;
         return (
           <Tappable
             key={kind}
@@ -25,13 +34,13 @@ export default function KindPicker({ kinds, value, onChange }) {
             aria-label={name}
             aria-checked={isChosen}
             onPress={() => onChange(kind)}
-            style={[styles.tile, { backgroundColor }]}
+            style={[styles.tile, { backgroundColor: colors[ground] }]}
           >
-            <Glyph name={icon} size={24} color={color} />
+            <Glyph name={icon} size={24} color={colors[ink]} />
             <Text
               variant="labelMedium"
-              maxFontSizeMultiplier={1.4}
-              style={{ color }}
+              maxFontSizeMultiplier={1.5}
+              style={{ color: colors[ink] }}
             >
               {name}
             </Text>
@@ -43,11 +52,12 @@ export default function KindPicker({ kinds, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '40%',
     alignItems: 'center',
-    paddingVertical: 8,
+    paddingVertical: 9,
     gap: 2,
     borderRadius: CARD_RADIUS,
   },

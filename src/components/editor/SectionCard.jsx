@@ -26,7 +26,11 @@ export default function SectionCard({ value, onChange }) {
     <Card title="Section">
       <Choices
         label="Section"
-        options={offered.map(({ id, name }) => ({ value: id, label: name }))}
+        options={offered.map(({ id, name }) => ({
+          value: id,
+          label: name,
+          icon: id === value ? 'check' : null,
+        }))}
         value={value}
         onChange={onChange}
       />

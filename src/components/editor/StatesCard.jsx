@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { TOUCH_TARGET } from '../../config/layout';
 import ActionButton from '../common/ActionButton';
@@ -10,6 +10,7 @@ import Tappable from '../common/Tappable';
 
 // A charger has dozens of error codes.
 const SHOWN_AT_FIRST = 12;
+const BOX_WIDTH = 140;
 
 /** Picks which `states`, `[{word, codes}]`, are critical. `value` holds their codes. */
 export default function StatesCard({ states, value, onChange }) {
@@ -50,6 +51,7 @@ export default function StatesCard({ states, value, onChange }) {
 
 function StateBox({ word, isChosen, onPress }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const color = isChosen ? colors.critical : colors.primary;
   const fill = {
     backgroundColor: isChosen ? colors.criticalSurface : colors.background,
@@ -61,7 +63,7 @@ function StateBox({ word, isChosen, onPress }) {
       aria-label={word}
       aria-checked={isChosen}
       onPress={onPress}
-      style={[styles.box, fill]}
+      style={[styles.box, fill, { flexBasis: BOX_WIDTH * fontScale }]}
     >
       <Glyph
         name={isChosen ? 'checkbox-marked' : 'checkbox-blank-outline'}
@@ -80,7 +82,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexGrow: 1,
     alignItems: 'center',
-    minWidth: '45%',
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 12,

@@ -45,7 +45,7 @@ function Editor({ navigation, params }) {
       <EditorPage
         title={isNew ? 'New panel' : 'Edit panel'}
         subtitle={`${deviceName} · ${name}`}
-        draft={form.draft}
+        form={form}
         scroll={scroll}
         onSave={editor.save}
         actions={
