@@ -1,0 +1,97 @@
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { batteryWords } from '../../utils/energy/flowWords';
+import { gaugeFill } from '../../utils/gaugeScale';
+import Card from '../common/Card';
+import StateBadge from '../panels/StateBadge';
+import { LARGEST_NUMBER_SCALE } from './looks';
+
+const CURRENT = {
+  ground: 'hero',
+  strong: 'onHero',
+  muted: 'onHeroMuted',
+};
+const GREYED = {
+  ground: 'outOfDateSurface',
+  strong: 'outOfDate',
+  muted: 'outOfDate',
+};
+
+/** The battery in the middle of the picture. */
+export default function BatteryHub({ battery, now }) {
+  const { colors } = useTheme();
+  const words = batteryWords(battery, now);
+  const isCurrent = battery.presence === 'current';
+  const look = isCurrent ? CURRENT : GREYED;
+  const strong = { color: colors[look.strong] };
+  const muted = { color: colors[look.muted] };
+  const fill = { backgroundColor: muted.color };
+  const filled = `${100 * gaugeFill(battery.charge ?? 0, 0, 100)}%`;
+
+  return (
+    <Card
+      accessible
+      aria-label={words.spoken}
+      style={[styles.hub, { backgroundColor: colors[look.ground] }]}
+    >
+      <View style={styles.row}>
+        <View>
+          <Text variant="labelLarge" style={muted}>
+            Battery
+          </Text>
+          <Text
+            maxFontSizeMultiplier={LARGEST_NUMBER_SCALE}
+            style={[styles.number, styles.charge, strong]}
+          >
+            {words.charge}
+          </Text>
+        </View>
+        <View style={styles.power}>
+          <Text variant="labelLarge" style={muted}>
+            {words.activity}
+          </Text>
+          <Text
+            variant="headlineSmall"
+            maxFontSizeMultiplier={LARGEST_NUMBER_SCALE}
+            style={[styles.number, strong]}
+          >
+            {words.power}
+          </Text>
+          <Text variant="bodySmall" style={[styles.volts, muted]}>
+            {words.volts}
+          </Text>
+        </View>
+      </View>
+      {battery.charge !== null && (
+        <View style={styles.bar}>
+          <View style={[styles.track, fill]} />
+          <View style={[styles.bar, fill, { width: filled }]} />
+        </View>
+      )}
+      {(words.age !== null || !isCurrent) && (
+        <View style={styles.row}>
+          {!isCurrent && <StateBadge reading={battery} />}
+          <Text variant="bodySmall" style={muted}>
+            {words.age}
+          </Text>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  hub: { paddingHorizontal: 20, paddingVertical: 18, borderRadius: 20 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  number: { fontWeight: '700', fontVariant: ['tabular-nums'] },
+  charge: { fontSize: 44, lineHeight: 52 },
+  power: { flexGrow: 1, alignItems: 'flex-end' },
+  volts: { fontVariant: ['tabular-nums'] },
+  bar: { height: 10, borderRadius: 5, overflow: 'hidden' },
+  track: { position: 'absolute', inset: 0, opacity: 0.22 },
+});

@@ -1,0 +1,46 @@
+import {
+  Canvas,
+  Circle,
+  Group,
+  Line,
+  RoundedRect,
+} from '@shopify/react-native-skia';
+import { memo } from 'react';
+import { useTheme } from 'react-native-paper';
+import { PART_LOOKS } from './looks';
+
+/** Draws a `barLayout`, without its words. */
+function DayBars({ layout, isGreyed }) {
+  const { colors } = useTheme();
+  const { width, height, plot } = layout;
+
+  return (
+    <Canvas style={{ width, height }}>
+      <Group color={colors.outlineVariant} strokeWidth={1}>
+        {layout.valueTicks.map(({ value, y }) => (
+          <Line
+            key={value}
+            p1={{ x: plot.left, y }}
+            p2={{ x: plot.right, y }}
+          />
+        ))}
+      </Group>
+      {layout.bars.map(({ side, ...bar }) => (
+        <RoundedRect
+          key={bar.x}
+          {...bar}
+          r={Math.min(3, bar.width / 3)}
+          color={isGreyed ? colors.outOfDate : PART_LOOKS[side].colour}
+          opacity={isGreyed && side === 'use' ? 0.5 : 1}
+        />
+      ))}
+      <Group color={colors.outline} style="stroke" strokeWidth={1.25}>
+        {layout.blanks.map(x => (
+          <Circle key={x} cx={x} cy={plot.bottom - 7} r={2.5} />
+        ))}
+      </Group>
+    </Canvas>
+  );
+}
+
+export default memo(DayBars);

@@ -1,0 +1,73 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useTheme } from 'react-native-paper';
+import { useCardWidth } from '../../hooks/useCardWidth';
+import { useChartTouch } from '../../hooks/useChartTouch';
+import { barLayout, dayAt } from '../../utils/energy/barLayout';
+import AxisLabels from '../charts/AxisLabels';
+import { LARGEST_TEXT_SCALE } from '../charts/marks';
+import MutedText from '../common/MutedText';
+import DayBars from './DayBars';
+import DayReadout from './DayReadout';
+
+const HEIGHT = 200;
+
+/** A pair of bars for each day. A tap, a drag or the arrows choose the day to read. */
+export default function DayChart({ days, isGreyed }) {
+  const { colors } = useTheme();
+  const width = useCardWidth();
+  const { fontScale } = useWindowDimensions();
+  const textScale = Math.min(fontScale, LARGEST_TEXT_SCALE);
+  const layout = useMemo(
+    () => barLayout(days, { width, height: HEIGHT, textScale }),
+    [days, width, textScale],
+  );
+
+  const [chosen, setChosen] = useState(days.length - 1);
+  const gesture = useChartTouch(({ x }) => setChosen(dayAt(layout, x)));
+  const highlight = {
+    left: layout.slot(chosen),
+    width: layout.slot.bandwidth(),
+    height: layout.plot.bottom + 5,
+    backgroundColor: colors.surfaceVariant,
+    borderColor: colors.primary,
+  };
+
+  return (
+    <>
+      <DayReadout
+        day={days[chosen]}
+        isGreyed={isGreyed}
+        onEarlier={chosen > 0 ? () => setChosen(chosen - 1) : null}
+        onLater={chosen < days.length - 1 ? () => setChosen(chosen + 1) : null}
+      />
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          accessible
+          role="img"
+          aria-label={`Bars of solar yield and use for ${days.length} days`}
+          collapsable={false}
+        >
+          <View style={[styles.highlight, highlight]} />
+          <DayBars layout={layout} isGreyed={isGreyed} />
+          <AxisLabels layout={layout} />
+        </View>
+      </GestureDetector>
+      {layout.blanks.length > 0 && (
+        <MutedText variant="bodySmall">
+          A ring marks a day without data.
+        </MutedText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  highlight: {
+    position: 'absolute',
+    borderTopLeftRadius: 6,
+    borderTopRightRadius: 6,
+    borderBottomWidth: 3,
+  },
+});

@@ -1,0 +1,52 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import Card from '../common/Card';
+import IconChip from './IconChip';
+import { LARGEST_NUMBER_SCALE } from './looks';
+
+const NARROWEST = 132;
+
+/** One headline number on a card of its own. `look` is `{icon, colour}`. */
+export default function Figure({ look, label, value, note, isGreyed }) {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const ground = isGreyed && { backgroundColor: colors.outOfDateSurface };
+  const strong = { color: isGreyed ? colors.outOfDate : colors.onSurface };
+  const muted = {
+    color: isGreyed ? colors.outOfDate : colors.onSurfaceVariant,
+  };
+
+  return (
+    <Card
+      accessible
+      aria-label={[label, value, note].filter(Boolean).join(', ')}
+      style={[styles.figure, { flexBasis: NARROWEST * fontScale }, ground]}
+    >
+      <View style={styles.heading}>
+        <IconChip {...look} isGreyed={isGreyed} />
+        <Text variant="labelLarge" style={[styles.label, muted]}>
+          {label}
+        </Text>
+      </View>
+      <View>
+        <Text
+          variant="titleLarge"
+          maxFontSizeMultiplier={LARGEST_NUMBER_SCALE}
+          style={[styles.value, strong]}
+        >
+          {value}
+        </Text>
+        <Text variant="bodySmall" style={muted}>
+          {note}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1, flexShrink: 1, padding: 12, gap: 8 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  label: { flex: 1 },
+  value: { fontWeight: '700', fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,49 @@
+import { countOf } from '../countOf';
+import { chargeLabel } from './flowWords';
+import { changeOf } from './nights';
+
+/** The word and icon of each mark that a night can have. */
+export const NIGHT_MARKS = {
+  shore: { word: 'Shore power', icon: 'power-plug' },
+  generator: { word: 'Generator', icon: 'generator-portable' },
+  charged: { word: 'Charged', icon: 'battery-charging' },
+  gap: { word: 'Gap in data', icon: 'alert', isDoubt: true },
+  empty: { word: 'No data', icon: 'alert', isDoubt: true },
+  unfinished: { word: 'So far', icon: 'clock-outline' },
+};
+
+const points = count => countOf(count, 'point');
+
+/** "Down 14 points", "Up 3 points", "No change", or null with an end missing. */
+export function changeLabel(night) {
+  const change = changeOf(night);
+  if (change === null) {
+    return null;
+  }
+  return change === 0
+    ? 'No change'
+    : `${change < 0 ? 'Down' : 'Up'} ${points(Math.abs(change))}`;
+}
+
+/** "9–14 points", for `unaidedDrops`. */
+export function dropsLabel({ least, most }) {
+  return least === most ? points(most) : `${least}–${most} points`;
+}
+
+export function dropsNote({ count }) {
+  return `On battery alone, ${countOf(count, 'night')}`;
+}
+
+export function spokenNight(night) {
+  const charge = percent =>
+    percent === null ? 'unknown' : chargeLabel(percent);
+  return [
+    `Night of ${night.weekday} ${night.date}`,
+    `evening ${charge(night.evening)}`,
+    `morning low ${charge(night.low)}`,
+    changeLabel(night)?.toLowerCase(),
+    ...night.marks.map(mark => NIGHT_MARKS[mark].word.toLowerCase()),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
