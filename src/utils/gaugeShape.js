@@ -2,13 +2,14 @@
  * The geometry of a gauge. A place on it is a fraction of the range, and an
  * offset from the middle of the track: outwards on a dial, upwards on a bar.
  *
- * A shape is `{width, height, thickness, divisions, pointAt, along, travel}`.
+ * A shape is `{width, height, thickness, pointAt, along, travel}`.
  * `travel` takes the needle from the start of the range to its end.
  */
 
 export const BAND_THICKNESS = 3;
 const BAND_GAP = 2;
 const BAND_ROOM = BAND_THICKNESS + BAND_GAP;
+const DIVISIONS = 20;
 const TICK_GAP = 2;
 const MINOR_TICK = 2;
 const MAJOR_TICK = 4;
@@ -18,8 +19,8 @@ const TURN = 2 * Math.PI;
 
 // Clockwise from three o'clock.
 const DIALS = {
-  gaugeArc: { start: (3 / 8) * TURN, sweep: (3 / 4) * TURN, divisions: 20 },
-  gaugeRing: { start: -TURN / 4, sweep: TURN, divisions: 4 },
+  gaugeArc: { start: (3 / 8) * TURN, sweep: (3 / 4) * TURN },
+  gaugeRing: { start: -TURN / 4, sweep: TURN },
 };
 
 const xy = ({ x, y }) => `${x.toFixed(2)} ${y.toFixed(2)}`;
@@ -30,7 +31,7 @@ export function gaugeShape(kind, width) {
   return isDial(kind) ? dialShape(DIALS[kind], width) : barShape(width);
 }
 
-function dialShape({ start, sweep, divisions }, size) {
+function dialShape({ start, sweep }, size) {
   const centre = size / 2;
   const thickness = Math.round(size * 0.07);
   const radius = centre - BAND_ROOM - thickness / 2;
@@ -55,7 +56,6 @@ function dialShape({ start, sweep, divisions }, size) {
     width: size,
     height: size,
     thickness,
-    divisions,
     pointAt,
     along,
     travel: { origin: { x: centre, y: centre }, angle: sweep, distance: 0 },
@@ -78,7 +78,6 @@ function barShape(width) {
     width,
     height: BAND_ROOM + thickness + TICK_ROOM,
     thickness,
-    divisions: 20,
     pointAt,
     along: (from, to, offset) =>
       `M${xy(pointAt(from, offset))}L${xy(pointAt(to, offset))}`,
@@ -98,11 +97,10 @@ export function bandPath(shape, { from, to }) {
 
 /** The SVG path of the scale's ticks, with a longer one at each quarter. */
 export function ticksPath(shape) {
-  const { divisions, thickness } = shape;
-  const edge = -thickness / 2 - TICK_GAP;
-  return Array.from({ length: divisions + 1 }, (_, index) => {
-    const length = index % (divisions / 4) === 0 ? MAJOR_TICK : MINOR_TICK;
-    return across(shape, index / divisions, edge, edge - length);
+  const edge = -shape.thickness / 2 - TICK_GAP;
+  return Array.from({ length: DIVISIONS + 1 }, (_, index) => {
+    const length = index % (DIVISIONS / 4) === 0 ? MAJOR_TICK : MINOR_TICK;
+    return across(shape, index / DIVISIONS, edge, edge - length);
   }).join('');
 }
 

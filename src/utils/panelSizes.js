@@ -1,7 +1,7 @@
 import { GAP, GUTTER } from '../config/layout';
 
 const NARROW_CARD = 160;
-const LARGEST_DIAL = 184;
+const LARGEST_DIAL = 168;
 // What a label needs, at the usual text size, for one long word.
 const LABEL_WIDTH = 88;
 

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View, useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { DARK_PALETTE } from '../../config/palette';
 import { usePanelView } from '../../hooks/usePanelView';
 import { isGreyed, lookOf } from '../../utils/panelWords';
 import PanelButton from '../panels/PanelButton';
@@ -13,13 +14,15 @@ export const MAX_TEXT_SCALE = 1.3;
 
 const PADDING = 14;
 const NUMBER_HEIGHT = 34;
-const NOTES_WIDTH = 76;
+const NOTES_WIDTH = 60;
+const GREY_NOTES_WIDTH = 78;
 // From here on the number stands beside the label, and not under it.
 const WIDE = 280;
 
 function inksFor(look, colors) {
   if (isGreyed(look)) {
-    const { outOfDate, outOfDateSurface } = colors;
+    // The hero is dark in both themes.
+    const { outOfDate, outOfDateSurface } = DARK_PALETTE;
     return { number: outOfDate, muted: outOfDate, ground: outOfDateSurface };
   }
   const levels = {
@@ -42,7 +45,8 @@ function FavouriteCard({ panel, width, onPress }) {
   const inks = inksFor(look, colors);
   const isWide = width >= WIDE;
   const hasNotes = look !== 'normal' || Boolean(condition.measuredAt);
-  const notesWidth = hasNotes ? NOTES_WIDTH * scale : 0;
+  const widestNote = isGreyed(look) ? GREY_NOTES_WIDTH : NOTES_WIDTH;
+  const notesWidth = hasNotes ? widestNote * scale : 0;
   const inner = width - 2 * PADDING;
   const glass = {
     width,

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import FavouriteCard, { MAX_TEXT_SCALE } from './FavouriteCard';
 
 const GAP = 8;
-const NARROWEST_CARD = 160;
+const NARROWEST_CARD = 156;
 // How much of the next card shows, to say that the row scrolls.
 const PEEK = 28;
 

@@ -22,65 +22,63 @@ export default function MoreMenu({ onOpen }) {
   };
 
   return (
-    <>
-      <Menu
-        visible={showing === 'menu'}
-        onDismiss={close}
-        anchorPosition="bottom"
-        contentStyle={styles.menu}
-        anchor={
+    <View>
+      <HeroButton
+        icon="dots-vertical"
+        label="More options"
+        accessibilityHint={unreadHint(unread)}
+        onPress={() => setShowing('menu')}
+      />
+      <UnreadCount count={unread} style={styles.onButton} />
+      {showing === 'menu' && (
+        <Menu
+          visible
+          onDismiss={close}
+          anchor={<View style={styles.anchor} />}
+          contentStyle={styles.menu}
+        >
+          <Item
+            title="Sections"
+            leadingIcon="format-list-group"
+            onPress={open('Sections')}
+          />
+          <Item
+            title="Layout"
+            leadingIcon="view-grid-outline"
+            onPress={() => setShowing('layout')}
+          />
+          <Item
+            title="Energy"
+            leadingIcon="lightning-bolt-outline"
+            onPress={open('Energy')}
+          />
           <View>
-            <HeroButton
-              icon="dots-vertical"
-              label="More options"
-              accessibilityHint={unreadHint(unread)}
-              onPress={() => setShowing('menu')}
+            <Item
+              title="Alerts"
+              leadingIcon="bell-outline"
+              accessibilityLabel={
+                unread > 0 ? `Alerts, ${unread} unread` : 'Alerts'
+              }
+              onPress={open('Alerts')}
             />
-            <UnreadCount count={unread} style={styles.onButton} />
+            <UnreadCount count={unread} style={styles.onItem} />
           </View>
-        }
-      >
-        <Item
-          title="Sections"
-          leadingIcon="format-list-group"
-          onPress={open('Sections')}
-        />
-        <Item
-          title="Layout"
-          leadingIcon="view-grid-outline"
-          onPress={() => setShowing('layout')}
-        />
-        <Item
-          title="Energy"
-          leadingIcon="lightning-bolt-outline"
-          onPress={open('Energy')}
-        />
-        <View>
+          {hasWeather && (
+            <Item
+              title="Weather & Map"
+              leadingIcon="weather-partly-cloudy"
+              onPress={open('Weather')}
+            />
+          )}
           <Item
-            title="Alerts"
-            leadingIcon="bell-outline"
-            accessibilityLabel={
-              unread > 0 ? `Alerts, ${unread} unread` : 'Alerts'
-            }
-            onPress={open('Alerts')}
+            title="Settings"
+            leadingIcon="cog-outline"
+            onPress={open('Settings')}
           />
-          <UnreadCount count={unread} style={styles.onItem} />
-        </View>
-        {hasWeather && (
-          <Item
-            title="Weather & Map"
-            leadingIcon="weather-partly-cloudy"
-            onPress={open('Weather')}
-          />
-        )}
-        <Item
-          title="Settings"
-          leadingIcon="cog-outline"
-          onPress={open('Settings')}
-        />
-      </Menu>
+        </Menu>
+      )}
       {showing === 'layout' && <LayoutDialog onClose={close} />}
-    </>
+    </View>
   );
 }
 
@@ -103,6 +101,8 @@ function UnreadCount({ count, style }) {
 }
 
 const styles = StyleSheet.create({
+  // Paper waits for its anchor to have a size.
+  anchor: { height: 1 },
   menu: { borderRadius: CARD_RADIUS },
   count: { position: 'absolute', pointerEvents: 'none' },
   onButton: { top: 2, right: 0 },

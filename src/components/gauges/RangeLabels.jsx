@@ -8,7 +8,7 @@ const limitText = limit =>
   Number.isFinite(limit) ? String(roundTo(limit, 3)) : NO_VALUE;
 
 /** The ends of a gauge's range. A ring's meet, so it names them in one phrase. */
-export default function RangeLabels({ panel, color, style }) {
+export default function RangeLabels({ panel, color, style, labelStyle }) {
   const ends = [limitText(panel.min), limitText(panel.max)];
   const isRing = panel.kind === 'gaugeRing';
   const labels = isRing ? [ends.join(' to ')] : ends;
@@ -20,7 +20,7 @@ export default function RangeLabels({ panel, color, style }) {
           key={index}
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          style={[styles.label, { color }]}
+          style={[styles.label, { color }, labelStyle]}
         >
           {label}
         </Text>
@@ -32,5 +32,10 @@ export default function RangeLabels({ panel, color, style }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: 4 },
   centred: { justifyContent: 'center' },
-  label: { flexShrink: 1, fontSize: 11, fontVariant: ['tabular-nums'] },
+  label: {
+    flexShrink: 1,
+    fontSize: 11,
+    textAlign: 'center',
+    fontVariant: ['tabular-nums'],
+  },
 });

@@ -4,15 +4,12 @@ import Gauge from '../gauges/Gauge';
 import RangeLabels from '../gauges/RangeLabels';
 import Readout from './Readout';
 
-/** An arc or a ring, with the number on its face. */
+/** An arc or a ring, with the number on its face. An arc's range stands under its feet. */
 export default function DialBody({ panel, look, sizes, inks, selectView }) {
   const { dial } = sizes;
   const { face, thickness, pointAt } = gaugeShape(panel.kind, dial);
   const foot = pointAt(0, thickness / 2);
-  const underFeet = panel.kind === 'gaugeArc' && {
-    marginTop: foot.y + 5 - dial,
-    paddingHorizontal: foot.x - 8,
-  };
+  const isArc = panel.kind === 'gaugeArc';
 
   return (
     <View style={[styles.dial, { width: dial }]}>
@@ -29,7 +26,12 @@ export default function DialBody({ panel, look, sizes, inks, selectView }) {
           />
         </View>
       </View>
-      <RangeLabels panel={panel} color={inks.muted} style={underFeet} />
+      <RangeLabels
+        panel={panel}
+        color={inks.muted}
+        style={isArc && { marginTop: foot.y + 5 - dial }}
+        labelStyle={isArc && { minWidth: 2 * foot.x }}
+      />
     </View>
   );
 }

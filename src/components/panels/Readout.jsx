@@ -41,6 +41,7 @@ function Figures({ selectView, width, height, unitBelow, align, inks }) {
         {lines.join('\n')}
         {unitAfter ? (
           <Text
+            allowFontScaling={false}
             style={[
               styles.unit,
               { fontSize: fontSize * UNIT_SCALE, color: inks.muted },

@@ -1,4 +1,4 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View, useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { LOOKS, lookOf } from '../../utils/panelWords';
 import Glyph from '../common/Glyph';
@@ -7,14 +7,20 @@ import Glyph from '../common/Glyph';
  * The icon and word for a reading's `{presence, level}`. `color` replaces the
  * look's own, for a badge that is not on the page or a card.
  */
-export default function StateBadge({ reading, color, size = 12, maxScale }) {
+export default function StateBadge({
+  reading,
+  color,
+  size = 12,
+  maxScale = 2,
+}) {
   const { colors } = useTheme();
+  const scale = Math.min(useWindowDimensions().fontScale, maxScale);
   const { word, icon, ink } = LOOKS[lookOf(reading)];
   const type = { color: color ?? colors[ink], fontSize: size };
 
   return (
     <View style={styles.badge}>
-      <Glyph name={icon} size={size + 2} color={type.color} />
+      <Glyph name={icon} size={size * scale + 2} color={type.color} />
       <Text maxFontSizeMultiplier={maxScale} style={[styles.word, type]}>
         {word}
       </Text>

@@ -37,10 +37,12 @@ function panelView(panel, reading) {
   const { info, presence, level, measuredAt } = reading;
   // No level means nothing to judge, such as text where a number belongs.
   const value = level === null ? null : reading.value;
+  const { text, unit } = formatValue(value, info, panel);
   const amount = toPanelUnit(value, info, panel.unit);
   return {
     condition: { presence, level, measuredAt },
-    shown: formatValue(value, info, panel),
+    // A lone degree sign is lost at a unit's size, so it joins the number.
+    shown: unit === '°' ? { text: text + unit, unit: '' } : { text, unit },
     fill: Number.isFinite(amount)
       ? gaugeFill(amount, panel.min, panel.max)
       : null,
@@ -58,7 +60,7 @@ export function createWorstSelector(panels) {
     [state => state.levels[state.connection.activeId]],
     (held = {}) =>
       ['critical', 'warning']
-        .flatMap(level => panels.filter(({ id }) => held[id] === level))
+        .flatMap(level => panels.filter(({ id }) => held[id]?.level === level))
         .map(createPanelSelector),
     LATEST_ONLY,
   );
