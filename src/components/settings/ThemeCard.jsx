@@ -3,9 +3,9 @@ import Card from '../common/Card';
 import Choices from '../common/Choices';
 
 const THEME_CHOICES = [
-  { value: 'system', label: 'System', icon: 'theme-light-dark' },
-  { value: 'light', label: 'Light', icon: 'white-balance-sunny' },
-  { value: 'dark', label: 'Dark', icon: 'weather-night' },
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
 ];
 
 export default function ThemeCard() {
