@@ -7,7 +7,7 @@ import {
 import { Dialog, Portal, Text } from 'react-native-paper';
 import { GAP } from '../../config/layout';
 import { useSectionForm } from '../../hooks/useSectionForm';
-import { MAX_SECTION_NAME_LENGTH } from '../../utils/sectionName';
+import { MAX_NAME_LENGTH } from '../../utils/panelSchema';
 import ActionButton from '../common/ActionButton';
 import FormField from '../common/FormField';
 
@@ -35,7 +35,7 @@ export default function SectionNameDialog({ section, onSaved, onCancel }) {
                 control={control}
                 name="name"
                 label="Section name"
-                help={`Up to ${MAX_SECTION_NAME_LENGTH} characters`}
+                help={`Up to ${MAX_NAME_LENGTH} characters`}
                 autoFocus
                 enterKeyHint="done"
                 submitBehavior="submit"
