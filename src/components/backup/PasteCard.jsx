@@ -41,7 +41,14 @@ export default function PasteCard({ control, onPaste, onSubmit }) {
 }
 
 const styles = StyleSheet.create({
-  text: { height: 104 },
+  // Margins, so that scrolled text does not run under the label.
+  text: {
+    height: 80,
+    marginVertical: GAP,
+    paddingTop: 0,
+    paddingBottom: 0,
+    fontSize: 13,
+  },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   button: { flexGrow: 1 },
 });

@@ -1,7 +1,7 @@
 import { array, boolean, number, object, string } from 'yup';
-import { panelSchema } from '../panelSchema';
+import { panelSchema, sectionNameSchema } from '../panelSchema';
 import { splitReadingId } from '../readingId';
-import { sectionName, sectionNameKey } from '../sectionName';
+import { sectionNameKey } from '../sectionName';
 import { BackupError } from './BackupError';
 import { unseal } from './envelope';
 import { rowToPanel } from './panelRows';
@@ -24,7 +24,7 @@ const deviceSchema = object({
 }).required();
 
 const sectionSchema = object({
-  name: sectionName.matches(/\S/),
+  name: sectionNameSchema.matches(/\S/),
   collapsed: boolean().required(),
   rows: array()
     .required()
@@ -94,7 +94,8 @@ function readDevices(entries, panels) {
 function check(schema, value, place) {
   try {
     return schema.validateSync(value, { strict: true });
-  } catch ({ path }) {
+  } catch (error) {
+    const { path } = error.inner?.[0] ?? error;
     const fault = path ? `has a wrong “${path}”` : 'cannot be read';
     throw new BackupError('invalid', `${place} ${fault}.`);
   }
