@@ -43,10 +43,12 @@ export function mergeScan(catalog, scan, keptIds) {
     }
   }
   for (const { id, source, attribute } of scan.found) {
-    const sources = readings[id]?.sources ?? [];
+    const { sources = [], attribute: known } = readings[id] ?? {};
     readings[id] = {
       sources: sources.includes(source) ? sources : [...sources, source],
-      attribute: attribute ?? readings[id]?.attribute,
+      // The attribute of a broker's reading is our guess, and has no unit.
+      attribute:
+        source === 'broker' ? (known ?? attribute) : (attribute ?? known),
     };
   }
 

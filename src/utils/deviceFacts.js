@@ -1,12 +1,15 @@
 import { splitReadingId } from './readingId';
 
-const FACT_BY_PATH = {
+const NAME_BY_PATH = {
   '/ProductName': 'productName',
   '/CustomName': 'customName',
-  '/FluidType': 'kind',
-  '/TemperatureType': 'kind',
-  '/Type': 'kind',
 };
+
+const KIND_READINGS = [
+  'tank/FluidType',
+  'temperature/TemperatureType',
+  'digitalinput/Type',
+];
 
 const NAMING_READING =
   /^[^/]+\/[^/]+\/(ProductName|CustomName|FluidType|TemperatureType|Type)$/;
@@ -18,14 +21,15 @@ export function isNamingReading(id) {
 
 /** What `[{id, value}]` say of their devices, as `[{id, customName}, ...]`. */
 export function deviceFacts(readings) {
-  return readings
-    .filter(({ id, value }) => value !== null && isNamingReading(id))
-    .map(({ id, value }) => {
-      const { deviceId, path } = splitReadingId(id);
-      const fact = FACT_BY_PATH[path];
-      return {
-        id: deviceId,
-        [fact]: fact === 'kind' ? value : String(value).trim(),
-      };
-    });
+  return readings.filter(({ id }) => isNamingReading(id)).flatMap(toFact);
+}
+
+function toFact({ id, value }) {
+  const { deviceId, service, path } = splitReadingId(id);
+  if (KIND_READINGS.includes(service + path)) {
+    return Number.isInteger(value) ? { id: deviceId, kind: value } : [];
+  }
+  const name = NAME_BY_PATH[path];
+  const isText = typeof value === 'string' || Number.isFinite(value);
+  return name && isText ? { id: deviceId, [name]: String(value).trim() } : [];
 }

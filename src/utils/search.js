@@ -1,8 +1,9 @@
-/** Text as search compares it: without case or accents. */
+/** Text as search compares it: without case, accents or curled apostrophes. */
 export function searchable(text) {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
     .toLowerCase();
 }
 
