@@ -75,16 +75,21 @@ function unstatedUnit({ attribute, info }) {
 }
 
 // Every unit converts along a straight line, so two conversions serve a series.
+// The points are changed in place, since there can be tens of thousands.
 function inBaseUnit({ points, unit, clockLag }, info) {
   const zero = toBaseUnit(0, unit, info);
   if (zero === null) {
     return [];
   }
   const size = toBaseUnit(1, unit, info) - zero;
-  return points.map(({ at, mean, min, max }) => ({
-    at: at - clockLag,
-    mean: zero + mean * size,
-    min: zero + min * size,
-    max: zero + max * size,
-  }));
+  for (let index = 0; index < points.length; index += 1) {
+    const point = points[index];
+    point.at -= clockLag;
+    if (zero !== 0 || size !== 1) {
+      point.mean = zero + point.mean * size;
+      point.min = zero + point.min * size;
+      point.max = zero + point.max * size;
+    }
+  }
+  return points;
 }

@@ -47,31 +47,38 @@ export function periodParams({ start, end }) {
  * first. `timeUnit` is the milliseconds in one unit of its times.
  */
 export function toPoints(series, timeUnit = 1) {
+  const rows = Array.isArray(series) ? series : [];
   const points = [];
   let isInOrder = true;
-  let previousTime = 0;
-  for (const row of Array.isArray(series) ? series : []) {
-    const time = Array.isArray(row) ? cellOf(row[0]) : null;
-    const mean = time > 0 ? cellOf(row[1]) : null;
-    if (mean !== null) {
-      const min = cellOf(row[2] ?? mean) ?? mean;
-      const max = cellOf(row[3] ?? mean) ?? mean;
-      points.push({
-        at: time * timeUnit,
-        mean,
-        min: min < mean ? min : mean,
-        max: max > mean ? max : mean,
-      });
-      isInOrder &&= time >= previousTime;
-      previousTime = time;
+  let previousAt = 0;
+  for (let index = 0; index < rows.length; index += 1) {
+    const point = toPoint(rows[index], timeUnit);
+    if (point) {
+      points.push(point);
+      isInOrder &&= point.at >= previousAt;
+      previousAt = point.at;
     }
   }
   return isInOrder ? points : points.sort((a, b) => a.at - b.at);
 }
 
-// A month has 170,000 cells, nearly all of them plain numbers.
-function cellOf(cell) {
-  return Number.isFinite(cell) ? cell : numberOf(cell);
+// A month can be 43,200 rows and Hermes has no JIT, so a plain number costs no call.
+function toPoint(row, timeUnit) {
+  if (typeof row !== 'object' || row === null) {
+    return null;
+  }
+  const time = typeof row[0] === 'number' ? row[0] : numberOf(row[0]);
+  const mean = typeof row[1] === 'number' ? row[1] : numberOf(row[1]);
+  let low = mean;
+  let high = mean;
+  if (row.length > 2) {
+    low = typeof row[2] === 'number' ? row[2] : (numberOf(row[2]) ?? mean);
+    high = typeof row[3] === 'number' ? row[3] : (numberOf(row[3]) ?? mean);
+  }
+  const min = low < mean ? low : mean;
+  const max = high > mean ? high : mean;
+  const isLogged = time > 0 && mean !== null && max - min < Infinity;
+  return isLogged ? { at: time * timeUnit, mean, min, max } : null;
 }
 
 async function requestStats(get, { siteId }, query) {

@@ -4,14 +4,18 @@ import { HOUR } from '../../config/constants';
 const STEPS_IN_A_GAP = 2.5;
 // No period is ever asked for in fewer points than this.
 const FEWEST_POINTS = 24;
+const STEPS_SAMPLED = 500;
 
 /**
- * What a chart shows of `points` between `start` and `end`, or null if nothing.
+ * What a chart shows of `points`, oldest first, between `start` and `end`; else null.
  * `runs` are the stretches between gaps, with at most one point a column.
  * `isBehind` says that the last point is too old to stand for `end`.
  */
 export function chartSeries(points, { start, end, columns }) {
-  const shown = points.filter(({ at }) => at >= start && at <= end);
+  const shown = points.slice(
+    countBefore(points, start),
+    countBefore(points, end + 1),
+  );
   if (shown.length === 0) {
     return null;
   }
@@ -30,40 +34,62 @@ export function chartSeries(points, { start, end, columns }) {
   };
 }
 
-/** The median time from one point to the next. */
-function usualStep(points) {
-  const steps = new Float64Array(points.length - 1);
-  for (let index = 0; index < steps.length; index += 1) {
-    steps[index] = points[index + 1].at - points[index].at;
+function countBefore(points, time) {
+  let low = 0;
+  let high = points.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (points[middle].at < time) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
   }
-  return steps.sort()[Math.floor(steps.length / 2)] ?? Infinity;
+  return low;
 }
 
-/** Merges the points of each column into one that keeps their lowest and highest. */
+/** The median time from one point to the next, from a sample. */
+function usualStep(points) {
+  const stride = Math.ceil(points.length / STEPS_SAMPLED);
+  const steps = [];
+  for (let index = 1; index < points.length; index += stride) {
+    steps.push(points[index].at - points[index - 1].at);
+  }
+  return steps.sort((a, b) => a - b)[Math.floor(steps.length / 2)] ?? Infinity;
+}
+
+/** Merges the points of each column into one, and starts a new run after a gap. */
 function thin(points, { start, columns, columnLength, longestStep }) {
   const runs = [];
-  let merged = null;
-  let columnEnd = -Infinity;
-  let previousAt = -Infinity;
-
-  for (const { at, mean, min, max } of points) {
-    if (at < columnEnd) {
-      merged.count += 1;
-      merged.mean += (mean - merged.mean) / merged.count;
-      merged.min = Math.min(merged.min, min);
-      merged.max = Math.max(merged.max, max);
-    } else {
-      if (at - previousAt > longestStep) {
+  let from = 0;
+  for (let column = 1; column <= columns; column += 1) {
+    const columnEnd =
+      column < columns ? start + column * columnLength : Infinity;
+    const to = countBefore(points, columnEnd);
+    if (to > from) {
+      if (from === 0 || points[from].at - points[from - 1].at > longestStep) {
         runs.push([]);
       }
-      merged = { at, mean, min, max, count: 1 };
-      runs[runs.length - 1].push(merged);
-      const next = Math.floor((at - start) / columnLength) + 1;
-      columnEnd = next < columns ? start + next * columnLength : Infinity;
+      runs[runs.length - 1].push(merge(points, from, to));
+      from = to;
     }
-    previousAt = at;
   }
   return runs;
+}
+
+function merge(points, from, to) {
+  let total = 0;
+  let lowest = Infinity;
+  let highest = -Infinity;
+  for (let index = from; index < to; index += 1) {
+    const { mean, min, max } = points[index];
+    total += mean;
+    lowest = min < lowest ? min : lowest;
+    highest = max > highest ? max : highest;
+  }
+  const count = to - from;
+  const { at } = points[from];
+  return { at, mean: total / count, min: lowest, max: highest, count };
 }
 
 function extremesAndMean(merged) {
