@@ -31,7 +31,7 @@ export function explainStatus(facts) {
         ? 'Your installation is answering. With Data saver on, values are read every 20 seconds.'
         : 'Your installation is sending each change as it happens.';
     case 'polling':
-      return `The live feed is not getting through, so Driftwatt asks the portal for the latest upload every ${facts.pollSeconds} seconds. Each panel shows the age of its value.`;
+      return `The live feed is down, so Driftwatt asks the portal every ${facts.pollSeconds} seconds. Readings that the portal does not log stay grey.`;
     case 'stale':
       return `${staleCause(facts)} ${GREY}`;
     case 'offline':

@@ -18,7 +18,7 @@ export default function EmptyDashboard({ onDiscover }) {
     <EmptyState
       icon="gauge"
       title="No panels yet"
-      message="Driftwatt can lay out your batteries, solar, tanks and temperatures in one tap. You can change any of it afterwards."
+      message="One tap lays out your batteries, solar and tanks. You can change it all later."
     >
       {error && <Notice tone="warning">{error.message}</Notice>}
       {foundNothing && (

@@ -85,7 +85,13 @@ export default function MoreMenu({ onOpen }) {
 const unreadHint = count => (count > 0 ? `Unread alerts: ${count}` : undefined);
 
 function Item(props) {
-  return <Menu.Item accessibilityLabel={props.title} {...props} />;
+  return (
+    <Menu.Item
+      accessibilityLabel={props.title}
+      containerStyle={styles.item}
+      {...props}
+    />
+  );
 }
 
 function UnreadCount({ count, style }) {
@@ -104,6 +110,7 @@ const styles = StyleSheet.create({
   // Paper waits for its anchor to have a size.
   anchor: { height: 1 },
   menu: { borderRadius: CARD_RADIUS },
+  item: { alignItems: 'center' },
   count: { position: 'absolute', pointerEvents: 'none' },
   onButton: { top: 2, right: 0 },
   onItem: { top: 14, right: 10 },

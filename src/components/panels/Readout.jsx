@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { LINE_HEIGHT, UNIT_SCALE, fitText } from '../../utils/fitText';
@@ -40,33 +41,35 @@ function Figures({ selectView, width, height, unitBelow, align, inks }) {
       >
         {lines.join('\n')}
         {unitAfter ? (
-          <Text
-            allowFontScaling={false}
-            style={[
-              styles.unit,
-              { fontSize: fontSize * UNIT_SCALE, color: inks.muted },
-            ]}
-          >
-            {` ${unit}`}
-          </Text>
+          <Unit
+            text={` ${unit}`}
+            size={fontSize * UNIT_SCALE}
+            color={inks.muted}
+          />
         ) : null}
       </Text>
       {unitBelow && unit ? (
-        <Text
-          allowFontScaling={false}
-          numberOfLines={1}
-          style={[styles.unitBelow, { fontSize: unitBelow, color: inks.muted }]}
-        >
-          {unit}
-        </Text>
+        <Unit text={unit} size={unitBelow} color={inks.muted} isBelow />
       ) : null}
     </>
   );
 }
 
+const Unit = memo(function UnitText({ text, size, color, isBelow }) {
+  return (
+    <Text
+      allowFontScaling={false}
+      numberOfLines={isBelow ? 1 : undefined}
+      style={[styles.unit, isBelow && styles.below, { fontSize: size, color }]}
+    >
+      {text}
+    </Text>
+  );
+});
+
 const styles = StyleSheet.create({
   box: { justifyContent: 'center' },
   number: { fontWeight: '700', fontVariant: ['tabular-nums'] },
   unit: { fontWeight: '500' },
-  unitBelow: { marginTop: -3, fontWeight: '500', textAlign: 'center' },
+  below: { marginTop: -3, textAlign: 'center' },
 });
