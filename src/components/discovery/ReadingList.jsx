@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 import { usePagePadding } from '../../hooks/usePagePadding';
 import { useWatchInView } from '../../hooks/useWatchInView';
 import DeviceFoot from './DeviceFoot';
@@ -10,6 +11,9 @@ import ReadingRow from './ReadingRow';
 
 // `useWatchInView` does the waiting.
 const VIEWABILITY = { minimumViewTime: 0 };
+
+// With more than this above it, a chart would open out of sight.
+const ROWS_ABOVE_A_PREVIEW = 2;
 
 const idOf = row => row.id;
 const typeOf = row => row.type;
@@ -26,6 +30,7 @@ export default function ReadingList({
   const { rows, added, appliedFilters, toggleFold } = list;
   const { background } = useTheme().colors;
   const { paddingHorizontal, paddingBottom } = usePagePadding();
+  const isStill = useReducedMotion();
   const scroller = useRef(null);
   const [previewedId, setPreviewedId] = useState(null);
   const onViewableItemsChanged = useWatchInView(rows);
@@ -35,10 +40,24 @@ export default function ReadingList({
     scroller.current.scrollToOffset({ offset: 0, animated: false });
   }, [appliedFilters]);
 
-  const preview = useCallback(readingId => {
-    Keyboard.dismiss();
-    setPreviewedId(readingId);
-  }, []);
+  const preview = useCallback(
+    readingId => {
+      Keyboard.dismiss();
+      setPreviewedId(readingId);
+      const index = rows.findIndex(({ id }) => id === readingId);
+      if (
+        index >
+        scroller.current.getFirstVisibleIndex() + ROWS_ABOVE_A_PREVIEW
+      ) {
+        scroller.current.scrollToIndex({
+          index,
+          viewPosition: 0.2,
+          animated: !isStill,
+        });
+      }
+    },
+    [rows, isStill],
+  );
 
   // Folding hundreds of rows away would leave the owner far down the list.
   function fold({ device, isUnfolded }) {

@@ -35,7 +35,9 @@ function ReadingRow({
     <View
       testID="reading-row"
       role="group"
-      aria-label={`${device.typeName}: ${name}`}
+      aria-label={
+        device.name === device.typeName ? name : `${device.typeName}: ${name}`
+      }
       style={[styles.row, ground]}
     >
       <View style={styles.line}>

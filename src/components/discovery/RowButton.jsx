@@ -20,14 +20,14 @@ export default function RowButton({
       onPress={onPress}
       style={[
         styles.button,
-        isMain && { backgroundColor: colors.primary },
-        isExpanded && { backgroundColor: colors.primaryContainer },
+        isMain && { backgroundColor: colors.secondaryContainer },
+        isExpanded && { backgroundColor: colors.background },
       ]}
     >
       <Text
         variant="labelLarge"
         maxFontSizeMultiplier={1.5}
-        style={{ color: isMain ? colors.onPrimary : colors.primary }}
+        style={{ color: isMain ? colors.onSecondaryContainer : colors.primary }}
       >
         {label}
       </Text>
