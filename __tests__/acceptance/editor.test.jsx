@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { LOGINS } from '../../dev/logins';
 import { BOAT } from '../../dev/portal';
+import { selectPanelReading } from '../../src/store/selectors/readings';
 import {
   choose,
   editPanel,
@@ -76,16 +77,16 @@ test('a 105 L tank is converted, then rounded', async () => {
 });
 
 test.each([
-  ['Fresh water', 'Level', 8, true, 'tank/21'],
-  ['Fresh water', 'Level', 95, false, 'tank/21'],
-  ['Holding tank', 'Level', 8, false, 'tank/22'],
-  ['Holding tank', 'Level', 95, true, 'tank/22'],
-  ['Fresh water', 'Remaining', 0.032, true, 'tank/21'],
-  ['Holding tank', 'Remaining', 0.006, false, 'tank/22'],
-  ['Holding tank', 'Remaining', 0.071, true, 'tank/22'],
+  ['Fresh water', 'Level', 8, 'critical', 'tank/21'],
+  ['Fresh water', 'Level', 95, 'normal', 'tank/21'],
+  ['Holding tank', 'Level', 8, 'normal', 'tank/22'],
+  ['Holding tank', 'Level', 95, 'critical', 'tank/22'],
+  ['Fresh water', 'Remaining', 0.032, 'critical', 'tank/21'],
+  ['Holding tank', 'Remaining', 0.006, 'normal', 'tank/22'],
+  ['Holding tank', 'Remaining', 0.071, 'critical', 'tank/22'],
 ])(
-  'with its suggested limits, %s with %s %d is critical: %s',
-  async (tank, reading, value, isCritical, deviceId) => {
+  'with its suggested limits, %s with %s %d is %s',
+  async (tank, reading, value, level, deviceId) => {
     const phone = await openBoat();
     await startPanel(tank, reading);
     await tap('Save');
@@ -94,8 +95,11 @@ test.each([
       phone.portal.setValue(BOAT.siteId, `${deviceId}/${reading}`, value),
     );
 
-    const spoken = screen.getByTestId('panel').props.accessibilityLabel;
-    expect(spoken.includes('critical')).toBe(isCritical);
+    const [panel] = panelsOf(phone);
+    expect(selectPanelReading(phone.state(), panel)).toMatchObject({
+      value,
+      level,
+    });
   },
 );
 

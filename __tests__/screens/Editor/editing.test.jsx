@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter, Dimensions } from 'react-native';
 import { VAN } from '../../../dev/portal';
 import { editDashboard } from '../../../src/store/slices/dashboards';
 import { changePanel } from '../../../src/utils/dashboardEdits';
@@ -33,6 +34,19 @@ async function editCoolBox(fields) {
   return phone;
 }
 
+function moveKeyboard(event) {
+  const endCoordinates = { screenY: 500, height: 344 };
+  return happen(() => DeviceEventEmitter.emit(event, { endCoordinates }));
+}
+
+beforeAll(() => {
+  Dimensions.set({
+    window: { width: 390, height: 844, scale: 3, fontScale: 1 },
+  });
+});
+
+afterEach(() => moveKeyboard('keyboardDidHide'));
+
 describe('Save', () => {
   test('gives a haptic and returns to the Dashboard', async () => {
     const phone = await editCoolBox();
@@ -58,6 +72,15 @@ describe('Save', () => {
     expect(panelsOf(phone)).toMatchObject([
       { label: 'Galley', favourite: true },
     ]);
+  });
+
+  test('stays when the preview gives way to the keyboard', async () => {
+    await editCoolBox();
+
+    await moveKeyboard('keyboardDidShow');
+
+    expect(screen.queryByTestId('preview')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
   });
 
   test('adds one panel when it is tapped twice', async () => {
@@ -90,6 +113,18 @@ describe('leaving', () => {
     await tap('Keep editing');
 
     expect(textIn('Label')).toBe('Galley');
+  });
+
+  test('by Android’s back button asks too', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    await editCoolBox();
+    const [, navigatorsListener] = listen.mock.calls[0];
+    listen.mockRestore();
+    await type('Label', 'Galley');
+
+    await happen(navigatorsListener);
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('and discarding leaves the panel as it was', async () => {

@@ -4,8 +4,8 @@ import LivePanel from '../panels/LivePanel';
 import KindPicker from './KindPicker';
 
 const WIDEST_PANEL = 174;
-// About that of a ring, the tallest kind, so that the form holds still.
-const HEIGHT_OVER_WIDTH = 58;
+// A ring is this much taller than wide. Room for it keeps the form from moving.
+const RING_EXTRA_HEIGHT = 58;
 
 /** The panel as it will look with its live value, beside the kinds it can be. */
 export default function DraftPreview({
@@ -14,13 +14,13 @@ export default function DraftPreview({
 }) {
   const screenWidth = useWindowDimensions().width;
   const width = Math.min(WIDEST_PANEL, (screenWidth - 2 * GUTTER - GAP) / 2);
+  const minHeight = options.kinds.includes('gaugeRing')
+    ? width + RING_EXTRA_HEIGHT
+    : 0;
 
   return (
     <View style={[styles.stage, isOnHero && styles.onHero]}>
-      <View
-        testID="preview"
-        style={[styles.half, { minHeight: width + HEIGHT_OVER_WIDTH }]}
-      >
+      <View testID="preview" style={[styles.half, { minHeight }]}>
         <LivePanel panel={draft} width={width} />
       </View>
       <View style={[styles.half, { width }]}>

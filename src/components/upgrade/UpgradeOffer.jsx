@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import Card from '../common/Card';
 import Glyph from '../common/Glyph';
@@ -12,9 +12,15 @@ const BENEFITS = [
   'No subscription',
 ];
 
+// On a shorter screen they would push Buy out of sight.
+const HEIGHT_FOR_BENEFITS = 640;
+
 /** What the upgrade gives, at the store's `price`. */
 export default function UpgradeOffer({ price, hasFailed, onRetry }) {
   const { colors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const benefits = height / fontScale >= HEIGHT_FOR_BENEFITS ? BENEFITS : [];
+
   return (
     <Card>
       {hasFailed && (
@@ -37,7 +43,7 @@ export default function UpgradeOffer({ price, hasFailed, onRetry }) {
           <MutedText>paid once</MutedText>
         </View>
       ) : null}
-      {BENEFITS.map(benefit => (
+      {benefits.map(benefit => (
         <View key={benefit} style={styles.benefit}>
           <Glyph name="check-circle" color={colors.good} />
           <Text variant="bodyMedium" style={styles.words}>
