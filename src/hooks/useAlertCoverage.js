@@ -1,6 +1,7 @@
 import { shallowEqual, useSelector } from 'react-redux';
 import {
   selectAlertPanels,
+  selectFeedOnlyAlertCount,
   selectHasSomethingToWatch,
 } from '../store/alerts/selectors';
 import { selectLastCheck } from '../store/slices/alertDelivery';
@@ -17,6 +18,7 @@ export function useAlertCoverage() {
       installationName: selectInstallation(state)?.name,
       hasOtherInstallations: state.connection.installations.length > 1,
       panelCount: selectAlertPanels(state).length,
+      feedOnlyCount: selectFeedOnlyAlertCount(state),
       isRejected: selectIsRejected(state),
       isScheduled: selectHasSomethingToWatch(state),
       isBackgroundDenied: state.alertDelivery.isBackgroundDenied,

@@ -15,7 +15,7 @@ export default function AlarmCard({ alarm, now, otherCount = 0, leadsOn }) {
   const facts = [
     isConfirmed ? STATE_WORDS[level] : 'Not confirmed',
     detail,
-    `began ${formatAge(changedAt, now)}`,
+    `first seen ${formatAge(changedAt, now)}`,
   ];
 
   return (

@@ -7,12 +7,18 @@ import AlertLimitsNote from './AlertLimitsNote';
 
 /** What is watched, when it was last checked, and what alerts cannot promise. */
 export default function CoverageCard({ coverage, now }) {
-  const { installationName, isRejected } = coverage;
+  const { installationName, isRejected, feedOnlyCount } = coverage;
   const verb = isRejected ? 'Not watching' : 'Watching';
   return (
     <Card title={`${verb} ${installationName}`} style={styles.card}>
       <Fact icon="bell-outline">{watchedWords(coverage)}</Fact>
       <Fact icon="clock-outline">{checkWords(coverage, now)}</Fact>
+      {feedOnlyCount > 0 && (
+        <Fact icon="eye-off-outline">
+          The portal does not log {countPanels(feedOnlyCount)}, which background
+          checks therefore miss.
+        </Fact>
+      )}
       <AlertLimitsNote />
     </Card>
   );
@@ -30,6 +36,8 @@ function Fact({ icon, children }) {
   );
 }
 
+const countPanels = count => (count === 1 ? '1 panel' : `${count} panels`);
+
 function watchedWords({ isRejected, panelCount, hasOtherInstallations }) {
   if (isRejected) {
     return 'The portal no longer accepts your token.';
@@ -37,7 +45,7 @@ function watchedWords({ isRejected, panelCount, hasOtherInstallations }) {
   const watched =
     panelCount === 0
       ? 'Its own alarms. No panel has its alert on.'
-      : `Its own alarms and ${panelCount} ${panelCount === 1 ? 'panel' : 'panels'}.`;
+      : `Its own alarms and ${countPanels(panelCount)}.`;
   return hasOtherInstallations
     ? `${watched} Your other installations are not watched.`
     : watched;

@@ -16,9 +16,8 @@ import { dayTitle } from '../../utils/alerts/log';
 const FILTERS = [
   { value: 'all', label: 'All' },
   { value: 'critical', label: 'Critical' },
-  { value: 'threshold', label: 'Thresholds' },
-  { value: 'installation', label: 'Installation' },
-  { value: 'watch', label: 'Connection' },
+  { value: 'threshold', label: 'Panels' },
+  { value: 'installation', label: 'Alarms' },
 ];
 
 export default function AlertsScreen({ navigation }) {
@@ -80,7 +79,7 @@ export default function AlertsScreen({ navigation }) {
             <EmptyState
               icon="bell-check-outline"
               title="No alerts yet"
-              message="Alarms and crossed thresholds will be listed here. To watch a value, edit its panel and switch its alert on."
+              message="Alarms and crossed thresholds appear here. Edit a panel to switch its alert on."
             />
           )
         }

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { describeAlarm, isAlarmReading } from '../../utils/deviceAlarms';
 import { presenceOf } from '../../utils/samples';
 import { selectTrack } from '../slices/alerts';
@@ -10,11 +11,14 @@ import { selectDeviceNameOf } from './selectors';
  */
 export const alarmKey = name => `alarm/${name}`;
 
+// The same few ids come in every batch.
+const isAlarm = weakMapMemoize(isAlarmReading);
+
 /** Judges those of these readings that are a device's own alarm or error code. */
 export function reviewDeviceAlarms(runtime, readingIds) {
   const state = runtime.store.getState();
   const findings = readingIds
-    .filter(isAlarmReading)
+    .filter(readingId => isAlarm(readingId))
     .flatMap(readingId => alarmFinding(state, readingId) ?? []);
   recordFindings(runtime, findings);
 }

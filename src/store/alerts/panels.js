@@ -1,6 +1,8 @@
 import { SECOND } from '../../config/constants';
 import { panelReport } from '../../utils/alerts/words';
-import { selectPanelReading } from '../selectors/readings';
+import { presenceOf } from '../../utils/samples';
+import { panelLevel } from '../../utils/thresholds';
+import { selectInfo } from '../selectors/readings';
 import { selectInstallationId } from '../slices/connection';
 import { levelsChanged, selectHeldLevel } from '../slices/levels';
 import { recordFindings } from './recordFindings';
@@ -12,11 +14,12 @@ export function reviewPanels(runtime, panels) {
   const findings = [];
 
   for (const panel of panels) {
-    const reading = selectPanelReading(state, panel);
-    if (reading.presence !== 'current' || reading.level === null) {
+    const heldLevel = selectHeldLevel(state, panel.id);
+    const reading = judgedReading(state, panel, heldLevel);
+    if (!reading) {
       continue;
     }
-    if (reading.level !== selectHeldLevel(state, panel.id)) {
+    if (reading.level !== heldLevel) {
       changes.push({ panel, level: reading.level });
     }
     if (panel.alertEnabled) {
@@ -29,6 +32,17 @@ export function reviewPanels(runtime, panels) {
     runtime.store.dispatch(levelsChanged({ installationId, changes }));
   }
   recordFindings(runtime, findings);
+}
+
+/** `{info, value, level}`, or null without a current value that can be judged. */
+function judgedReading(state, panel, heldLevel) {
+  const sample = state.live.samples[panel.readingId];
+  if (presenceOf(sample) !== 'current') {
+    return null;
+  }
+  const info = selectInfo(state, panel.readingId);
+  const level = panelLevel(panel, info, sample.value, heldLevel);
+  return level && { info, value: sample.value, level };
 }
 
 function panelFinding(panel, reading, isAppOpen) {

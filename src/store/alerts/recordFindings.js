@@ -46,7 +46,10 @@ export function recordFindings(
 
   if (Object.keys(tracks).length > 0 || entries.length > 0) {
     const installationId = installation.id;
-    store.dispatch(alertsAdvanced({ installationId, tracks, entries, now }));
+    const toldPanelIds = notices.flatMap(({ data }) => data.panelId ?? []);
+    store.dispatch(
+      alertsAdvanced({ installationId, tracks, entries, toldPanelIds, now }),
+    );
   }
   notices.forEach(notifier.announce);
 }

@@ -6,11 +6,22 @@ import { splitReadingId } from '../../utils/readingId';
 import { selectDeviceNames, selectReading } from '../selectors/readings';
 import { selectStatus } from '../selectors/status';
 import { selectPortalLog, selectTracks } from '../slices/alerts';
+import { selectCatalog } from '../slices/catalogs';
 import { selectInstallation, selectIsRejected } from '../slices/connection';
 import { selectPanels } from '../slices/dashboards';
 
 export const selectAlertPanels = createSelector(selectPanels, panels =>
   panels.filter(({ alertEnabled }) => alertEnabled),
+);
+
+/** How many alerts are on readings that only the feed brings, and no poll. */
+export const selectFeedOnlyAlertCount = createSelector(
+  [selectAlertPanels, selectCatalog],
+  (panels, { readings }) =>
+    panels.filter(({ readingId }) => {
+      const sources = readings[readingId]?.sources ?? [];
+      return sources.length === 1 && sources[0] === 'broker';
+    }).length,
 );
 
 /** Without a panel's alert, the installation's alarms count once they can notify. */

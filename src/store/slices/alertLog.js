@@ -1,5 +1,5 @@
 import { createSelector, createSlice, original } from '@reduxjs/toolkit';
-import { withEntries } from '../../utils/alerts/log';
+import { withEntries, withPanelUnread } from '../../utils/alerts/log';
 import { alertsAdvanced } from './alerts';
 
 const EMPTY_LOG = { entries: [], nextId: 1 };
@@ -17,8 +17,8 @@ export const alertLog = createSlice({
   },
   extraReducers: builder =>
     builder.addCase(alertsAdvanced, (state, { payload }) => {
-      const { installationId, entries, now } = payload;
-      if (entries.length === 0) {
+      const { installationId, entries, toldPanelIds, now } = payload;
+      if (entries.length === 0 && toldPanelIds.length === 0) {
         return;
       }
       // Reading through the draft would wrap each of a thousand entries.
@@ -28,7 +28,10 @@ export const alertLog = createSlice({
         id: log.nextId + index,
       }));
       state[installationId] = {
-        entries: withEntries(log.entries, numbered, now),
+        entries: toldPanelIds.reduce(
+          withPanelUnread,
+          withEntries(log.entries, numbered, now),
+        ),
         nextId: log.nextId + entries.length,
       };
     }),

@@ -36,6 +36,14 @@ export function withEntries(entries, added, now) {
   return log.slice(0, MAX_LOG_ENTRIES);
 }
 
+/** An entry made within a hold time becomes unread once its panel notifies. */
+export function withPanelUnread(entries, panelId) {
+  const newest = entries.find(entry => entry.panelId === panelId);
+  return entries.map(entry =>
+    entry === newest ? { ...entry, isUnread: true } : entry,
+  );
+}
+
 /** `filter` is 'all', a state or a source. */
 export function filterEntries(entries, filter) {
   return entries.filter(({ state, source }) =>

@@ -50,6 +50,7 @@ export function advanceTrack(track, finding, now) {
   const isChange = level !== track.level || isOtherCause;
   const told = isOtherCause ? 'normal' : track.told;
   const { notifies, ...telling } = tell({ ...track, told }, finding, now);
+  const isInHold = telling.holdUntil > now;
   return {
     track: updated(track, {
       ...facts,
@@ -59,7 +60,7 @@ export function advanceTrack(track, finding, now) {
       changedAt: isChange ? (finding.at ?? now) : track.changedAt,
     }),
     isChange,
-    isNews: (hasWorsened || isOtherCause) && !finding.isOld,
+    isNews: (hasWorsened || isOtherCause) && !finding.isOld && !isInHold,
     notifies,
   };
 }
