@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectReadingIndex } from '../store/selectors/readingIndex';
 import { selectPanelsByReading } from '../store/slices/dashboards';
@@ -10,12 +10,11 @@ export function useReadingList() {
   const added = useSelector(selectPanelsByReading);
   const [filters, setFilters] = useState(NO_FILTERS);
   const [unfolded, setUnfolded] = useState(() => new Set());
-  // A typed letter shows at once, and the rows follow.
-  const appliedFilters = useDeferredValue(filters);
 
+  // Not deferred: FlashList takes in new rows as it renders, and throws if that is interrupted.
   const { rows, count } = useMemo(
-    () => listReadings(index, appliedFilters, { added, unfolded }),
-    [index, appliedFilters, added, unfolded],
+    () => listReadings(index, filters, { added, unfolded }),
+    [index, filters, added, unfolded],
   );
   const types = useMemo(() => deviceTypesIn(index), [index]);
 
@@ -33,7 +32,6 @@ export function useReadingList() {
     types,
     added,
     filters,
-    appliedFilters,
     filter: changes => setFilters(before => ({ ...before, ...changes })),
     clearFilters: () => setFilters(NO_FILTERS),
     toggleFold,

@@ -27,7 +27,7 @@ export default function ReadingList({
   header,
   empty,
 }) {
-  const { rows, added, appliedFilters, toggleFold } = list;
+  const { rows, added, filters, toggleFold } = list;
   const { background } = useTheme().colors;
   const { paddingHorizontal, paddingBottom } = usePagePadding();
   const isStill = useReducedMotion();
@@ -38,7 +38,7 @@ export default function ReadingList({
 
   useEffect(() => {
     scroller.current.scrollToOffset({ offset: 0, animated: false });
-  }, [appliedFilters]);
+  }, [filters]);
 
   const preview = useCallback(
     readingId => {
