@@ -9,22 +9,23 @@ import { stepActions } from './stepActions';
 
 const BORDER = 2;
 const INSET = 10;
-const LABEL_LINES = 2;
 const LINE_HEIGHT = 20;
 const MAX_FONT_SCALE = 1.6;
 
-/** Every tile has this height, so the edit mode is laid out without measuring. */
-export function tileHeightAt(fontScale) {
-  const label = LABEL_LINES * LINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
-  return 2 * BORDER + INSET + Math.ceil(label) + TOUCH_TARGET;
+/** Every tile has one height, so the edit mode is laid out without measuring. */
+export function tileSizeAt(fontScale) {
+  const labelLines = fontScale > 1.2 ? 3 : 2;
+  const label = labelLines * LINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
+  const height = 2 * BORDER + INSET + Math.ceil(label) + TOUCH_TARGET;
+  return { height, labelLines };
 }
 
 /** A panel while it is being arranged: its name, kind and colour, and no value. */
-function PanelTile({ panel, index, count, height, isMarked, onPlace, onMove }) {
+function PanelTile({ panel, index, count, size, isMarked, onPlace, onMove }) {
   const { colors } = useTheme();
   const kind = PANEL_KINDS.find(each => each.kind === panel.kind);
   const frame = {
-    height,
+    height: size.height,
     backgroundColor: colors.surface,
     borderColor: isMarked ? colors.accent : colors.surface,
   };
@@ -40,7 +41,7 @@ function PanelTile({ panel, index, count, height, isMarked, onPlace, onMove }) {
       >
         <Text
           variant="titleSmall"
-          numberOfLines={LABEL_LINES}
+          numberOfLines={size.labelLines}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.label}
         >

@@ -5,16 +5,16 @@ import { GAP } from '../../config/layout';
 import { usePagePadding } from '../../hooks/usePagePadding';
 import { layOutBlocks, tileTop } from '../../utils/tileBlocks';
 import BlockHeading, { headingHeightAt } from './BlockHeading';
-import { tileHeightAt } from './PanelTile';
+import { tileSizeAt } from './PanelTile';
 import TileGrid from './TileGrid';
 
 /** Scrolling renders the board again only once in this many points. */
 const SCROLL_STEP = 200;
 
 function sizesFor(columns, fontScale) {
-  const tileHeight = tileHeightAt(fontScale);
+  const tile = tileSizeAt(fontScale);
   const headingHeight = headingHeightAt(fontScale);
-  return { columns, tileHeight, headingHeight, rowHeight: tileHeight + GAP };
+  return { columns, tile, headingHeight, rowHeight: tile.height + GAP };
 }
 
 /**

@@ -23,7 +23,7 @@ function TileGrid({ block, sizes, scrollRef, markedId, onPlace, onMove }) {
           panel={item}
           index={start + index}
           count={total}
-          height={sizes.tileHeight}
+          size={sizes.tile}
           isMarked={item.id === markedId}
           onPlace={onPlace}
           onMove={onMove}

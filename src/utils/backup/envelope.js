@@ -18,7 +18,7 @@ const BEGIN_MARK = /BEGINDRIFTWATTV([1-9]\d{0,5})BACKUP/;
 const END_MARK = lettersAndDigits(END_LINE);
 const ONE_LINE = /.{1,60}/g;
 
-export function isTooLarge(text) {
+function isTooLarge(text) {
   return (
     text.length > MAX_BYTES || new TextEncoder().encode(text).length > MAX_BYTES
   );
