@@ -7,6 +7,7 @@ import { usePagePadding } from '../../hooks/usePagePadding';
 import { useWatchInView } from '../../hooks/useWatchInView';
 import DeviceFoot from './DeviceFoot';
 import DeviceHeading from './DeviceHeading';
+import ListCell from './ListCell';
 import ReadingRow from './ReadingRow';
 
 // `useWatchInView` does the waiting.
@@ -33,6 +34,8 @@ export default function ReadingList({
   const isStill = useReducedMotion();
   const scroller = useRef(null);
   const [previewedId, setPreviewedId] = useState(null);
+  // A heading must never be left stuck over the filters.
+  const [isScrolled, setIsScrolled] = useState(false);
   const onViewableItemsChanged = useWatchInView(rows);
   const headingPlaces = useMemo(() => placesOfDevices(rows), [rows]);
 
@@ -96,7 +99,11 @@ export default function ReadingList({
       keyExtractor={idOf}
       getItemType={typeOf}
       renderItem={renderRow}
-      stickyHeaderIndices={headingPlaces}
+      CellRendererComponent={ListCell}
+      stickyHeaderIndices={isScrolled ? headingPlaces : undefined}
+      onScroll={({ nativeEvent }) =>
+        setIsScrolled(nativeEvent.contentOffset.y > 0)
+      }
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       viewabilityConfig={VIEWABILITY}
