@@ -11,16 +11,16 @@ import { useWatch } from './useWatch';
 
 const selectIsLive = state => state.live.feed === 'live';
 
-/** `{flow, plan, scan}`. `scan` is the first scan's query, until that succeeds. */
+/** `{flow, plan, isScanned, scan}`. It scans unasked only if that was never done. */
 export function useEnergyFlow() {
-  const { plan, scan } = useFlowPlan();
+  const { plan, isScanned, scan } = useFlowPlan();
   const readings = useWatchedReadings(plan.readingIds);
   const isLive = useSelector(selectIsLive);
   const flow = useMemo(
     () => readFlow(plan, readings, isLive),
     [plan, readings, isLive],
   );
-  return { flow, plan, scan };
+  return { flow, plan, isScanned, scan };
 }
 
 /** The main battery's charge, `{value, presence, measuredAt}`, and no other reading. */
@@ -35,7 +35,7 @@ function useFlowPlan() {
   const isScanned = catalog.scannedAt !== null;
   const scan = useScan({ enabled: !isScanned });
   const plan = useMemo(() => planFlow(catalog), [catalog]);
-  return { plan, scan: isScanned ? null : scan };
+  return { plan, isScanned, scan };
 }
 
 function useWatchedReadings(ids) {

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { batteryWords } from '../../utils/energy/flowWords';
 import { gaugeFill } from '../../utils/gaugeScale';
@@ -6,6 +6,7 @@ import Card from '../common/Card';
 import StateBadge from '../panels/StateBadge';
 import { LARGEST_NUMBER_SCALE } from './looks';
 
+const LARGEST_SCALE_IN_A_ROW = 1.3;
 const CURRENT = {
   ground: 'hero',
   strong: 'onHero',
@@ -20,6 +21,8 @@ const GREYED = {
 /** The battery in the middle of the picture. */
 export default function BatteryHub({ battery, now }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const isStacked = fontScale > LARGEST_SCALE_IN_A_ROW;
   const words = batteryWords(battery, now);
   const isCurrent = battery.presence === 'current';
   const look = isCurrent ? CURRENT : GREYED;
@@ -34,7 +37,7 @@ export default function BatteryHub({ battery, now }) {
       aria-label={words.spoken}
       style={[styles.hub, { backgroundColor: colors[look.ground] }]}
     >
-      <View style={styles.row}>
+      <View style={!isStacked && styles.row}>
         <View>
           <Text variant="labelLarge" style={muted}>
             Battery
@@ -46,7 +49,7 @@ export default function BatteryHub({ battery, now }) {
             {words.charge}
           </Text>
         </View>
-        <View style={styles.power}>
+        <View style={!isStacked && styles.power}>
           <Text variant="labelLarge" style={muted}>
             {words.activity}
           </Text>

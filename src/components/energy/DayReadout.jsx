@@ -3,9 +3,10 @@ import { IconButton, Text, useTheme } from 'react-native-paper';
 import { TOUCH_TARGET } from '../../config/layout';
 import { SIDES } from '../../utils/energy/days';
 import { dayTitle, energyLabel, spokenDay } from '../../utils/energy/dayWords';
+import { LARGEST_TEXT_SCALE } from '../charts/marks';
 import Glyph from '../common/Glyph';
 import MutedText from '../common/MutedText';
-import { LARGEST_NUMBER_SCALE, PART_LOOKS } from './looks';
+import { PART_LOOKS } from './looks';
 
 const SIDE_NAMES = { solar: 'Solar', use: 'Use' };
 
@@ -26,7 +27,7 @@ export default function DayReadout({ day, isGreyed, onEarlier, onLater }) {
         >
           <Text
             variant="titleMedium"
-            maxFontSizeMultiplier={LARGEST_NUMBER_SCALE}
+            maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
             style={styles.title}
           >
             {dayTitle(day)}
@@ -79,6 +80,6 @@ const styles = StyleSheet.create({
     marginTop: 8,
     columnGap: 14,
   },
-  side: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  side: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   value: { fontWeight: '700', fontVariant: ['tabular-nums'] },
 });

@@ -12,7 +12,7 @@ import LoadFailure from './LoadFailure';
 import { PART_LOOKS } from './looks';
 import OldReplyNotice from './OldReplyNotice';
 
-const TOTAL_NAMES = { solar: 'Solar yield', use: 'Energy used' };
+const TOTAL_NAMES = { solar: 'Solar yield', use: 'Use' };
 
 /** The totals and the bars of the last `count` days, in every state. */
 export default function DaysReport({ count }) {

@@ -3,12 +3,12 @@ import { Text, useTheme } from 'react-native-paper';
 import { GUTTER, READABLE_WIDTH, TOUCH_TARGET } from '../../config/layout';
 import Tappable from '../common/Tappable';
 
-/** The Energy screen's views, as tabs on the hero. */
-export default function EnergyTabs({ names, shown, onChange }) {
+/** The Energy screen's views, as tabs under the hero's title or beside it. */
+export default function EnergyTabs({ names, shown, onChange, isInBar }) {
   const { colors } = useTheme();
 
   return (
-    <View style={styles.frame}>
+    <View style={isInBar ? styles.inBar : styles.frame}>
       <View
         role="tablist"
         style={[styles.tabs, { backgroundColor: colors.heroCard }]}
@@ -44,6 +44,7 @@ export default function EnergyTabs({ names, shown, onChange }) {
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', paddingHorizontal: GUTTER, paddingBottom: 14 },
+  inBar: { flex: 1.5, paddingRight: 8 },
   tabs: {
     flexDirection: 'row',
     width: '100%',

@@ -7,7 +7,7 @@ import { LARGEST_NUMBER_SCALE } from './looks';
 const NARROWEST = 132;
 
 /** One headline number on a card of its own. `look` is `{icon, colour}`. */
-export default function Figure({ look, label, value, note, isGreyed }) {
+export default function Figure({ look, label, value, unit, note, isGreyed }) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const ground = isGreyed && { backgroundColor: colors.outOfDateSurface };
@@ -19,7 +19,7 @@ export default function Figure({ look, label, value, note, isGreyed }) {
   return (
     <Card
       accessible
-      aria-label={[label, value, note].filter(Boolean).join(', ')}
+      aria-label={`${label}, ${unit ? `${value} ${unit}` : value}, ${note}`}
       style={[styles.figure, { flexBasis: NARROWEST * fontScale }, ground]}
     >
       <View style={styles.heading}>
@@ -35,6 +35,12 @@ export default function Figure({ look, label, value, note, isGreyed }) {
           style={[styles.value, strong]}
         >
           {value}
+          {unit && (
+            <Text variant="titleSmall" style={strong}>
+              {' '}
+              {unit}
+            </Text>
+          )}
         </Text>
         <Text variant="bodySmall" style={muted}>
           {note}

@@ -33,7 +33,7 @@ function FlowPart({ id, label, isGreyed, isIdle, isRow, isWide, ...words }) {
         >
           {words.power}
         </Text>
-        {[words.note, words.age].filter(Boolean).map(line => (
+        {[words.note, words.doubt, words.age].filter(Boolean).map(line => (
           <Text key={line} variant="bodySmall" style={muted}>
             {line}
           </Text>

@@ -2,7 +2,7 @@ import { useChargeNow } from '../../hooks/useEnergyFlow';
 import { useNights } from '../../hooks/useEnergyHistory';
 import { chargeLabel, chargeNote } from '../../utils/energy/flowWords';
 import { unaidedDrops } from '../../utils/energy/nights';
-import { dropsLabel, dropsNote } from '../../utils/energy/nightWords';
+import { dropWords } from '../../utils/energy/nightWords';
 import Figure from './Figure';
 import Figures from './Figures';
 import { PART_LOOKS } from './looks';
@@ -29,8 +29,7 @@ export default function NightsView() {
           <Figure
             look={PART_LOOKS.night}
             label="A night took"
-            value={dropsLabel(drops)}
-            note={dropsNote(drops)}
+            {...dropWords(drops)}
             isGreyed={reply.isOld}
           />
         )}

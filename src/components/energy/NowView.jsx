@@ -7,6 +7,7 @@ import { useCardWidth } from '../../hooks/useCardWidth';
 import { useEnergyFlow } from '../../hooks/useEnergyFlow';
 import { useNow } from '../../hooks/useNow';
 import { selectStatus } from '../../store/selectors/status';
+import ActionButton from '../common/ActionButton';
 import EmptyState from '../common/EmptyState';
 import MutedText from '../common/MutedText';
 import Notice from '../common/Notice';
@@ -28,7 +29,7 @@ const ORIGINS = {
 
 /** Power on its way from the sources, through the battery, to the loads. */
 export default function NowView() {
-  const { flow, plan, scan } = useEnergyFlow();
+  const { flow, plan, isScanned, scan } = useEnergyFlow();
   const status = useSelector(selectStatus);
   const isActive = useSelector(state => state.session.isActive);
   const isFocused = useIsFocused();
@@ -36,11 +37,12 @@ export default function NowView() {
   const width = useCardWidth() + 2 * GUTTER;
   const now = useNow();
   const shared = { width, now, isMoving: isActive && isFocused && !isStill };
+  const rescan = () => scan.refetch();
 
-  if (scan?.error && !scan.isFetching) {
-    return <LoadFailure error={scan.error} onRetry={() => scan.refetch()} />;
+  if (!isScanned && scan.error && !scan.isFetching) {
+    return <LoadFailure error={scan.error} onRetry={rescan} />;
   }
-  if (scan) {
+  if (!isScanned || scan.isFetching) {
     return <Placeholder rows={3} height={140} label="Loading power flow" />;
   }
   if (plan.readingIds.length === 0) {
@@ -48,8 +50,10 @@ export default function NowView() {
       <EmptyState
         icon="flash-off"
         title="No power readings"
-        message="This installation shows no battery, charger or load. If you have added one, open Add panel and rescan."
-      />
+        message="Driftwatt found no battery, charger or load in this installation."
+      >
+        <ActionButton onPress={rescan}>Scan again</ActionButton>
+      </EmptyState>
     );
   }
   return (
@@ -66,7 +70,7 @@ export default function NowView() {
         </MutedText>
       )}
       {plan.isSummaryOnly && (
-        <Notice>
+        <Notice action="Scan again" onAction={rescan}>
           Without the live feed, the portal shows this account only the battery.
         </Notice>
       )}

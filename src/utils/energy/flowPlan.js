@@ -108,6 +108,11 @@ function acTerms(catalog) {
   const multiInputs = devicesOf(catalog, 'multi').flatMap(({ id }) =>
     [1, 2].flatMap(input => onEachPhase(`${id}/Ac/In/${input}`, 'P')),
   );
+  const inputs = [
+    ...own('/Ac/ActiveIn', 'P', 'vebus'),
+    ...optionalTerms(catalog, multiInputs),
+  ];
+  const hasInput = inputs.some(({ ids }) => has(catalog, ids[0]));
 
   const acSolar = meters('pvinverter');
   const shore = firstOf(phases('/Ac/Grid'), meters('grid'));
@@ -118,10 +123,7 @@ function acTerms(catalog) {
     acGenerator: firstOf(phases('/Ac/Genset'), meters('genset')),
     acInput: isInputCounted
       ? []
-      : firstOf(phases('/Ac/ActiveIn'), [
-          ...own('/Ac/ActiveIn', 'P', 'vebus'),
-          ...optionalTerms(catalog, multiInputs),
-        ]),
+      : firstOf(phases('/Ac/ActiveIn'), hasInput ? inputs : []),
     acLoads: firstOf(
       phases('/Ac/Consumption'),
       own('/Ac/Out', 'P', ...INVERTERS),

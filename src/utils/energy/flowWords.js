@@ -1,10 +1,14 @@
 import { formatAge } from '../formatTime';
 import { formatNumber, NO_VALUE } from '../formatValue';
+import { LOOKS } from '../panelWords';
 
 // Meters at rest wander around zero by a watt or two.
 const IDLE_WATTS = 3;
 const UNPLUGGABLE = ['shore', 'generator'];
-const MISSING_WORDS = { unavailable: 'Unavailable', waiting: 'Waiting' };
+const MISSING_WORDS = {
+  unavailable: LOOKS.unavailable.word,
+  waiting: LOOKS.waiting.word,
+};
 
 /** 1 while power goes a part's usual way, -1 while it goes back, else 0. */
 export function directionOf(watts) {
@@ -46,7 +50,7 @@ function noteOf({ id, value, presence, isNone, isEstimate }, isLoad) {
   return isEstimate ? 'Estimated' : null;
 }
 
-/** A source or load in words: `{power, note, age, spoken}`. */
+/** A source or load in words: `{power, note, doubt, age, spoken}`. */
 export function partWords(part, { isLoad, now }) {
   const power = powerLabel(part.value);
   const note = noteOf(part, isLoad);
@@ -55,6 +59,7 @@ export function partWords(part, { isLoad, now }) {
   return {
     power,
     note,
+    doubt: doubtOf(part) && LOOKS.outOfDate.word,
     age,
     spoken: spoken(
       part.label,
@@ -99,5 +104,6 @@ export function chargeNote(charge, now) {
   if (charge.value === null) {
     return MISSING_WORDS[charge.presence] ?? 'No value';
   }
-  return spoken(ageOf(charge, now), doubtOf(charge)) || 'Up to date';
+  const doubt = doubtOf(charge) && LOOKS.outOfDate.word;
+  return spoken(doubt, ageOf(charge, now)) || 'Up to date';
 }

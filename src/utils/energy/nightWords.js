@@ -7,12 +7,11 @@ export const NIGHT_MARKS = {
   shore: { word: 'Shore power', icon: 'power-plug' },
   generator: { word: 'Generator', icon: 'generator-portable' },
   charged: { word: 'Charged', icon: 'battery-charging' },
+  full: { word: 'Stayed full', icon: 'battery' },
   gap: { word: 'Gap in data', icon: 'alert', isDoubt: true },
   empty: { word: 'No data', icon: 'alert', isDoubt: true },
   unfinished: { word: 'So far', icon: 'clock-outline' },
 };
-
-const points = count => countOf(count, 'point');
 
 /** "Down 14 points", "Up 3 points", "No change", or null with an end missing. */
 export function changeLabel(night) {
@@ -22,16 +21,16 @@ export function changeLabel(night) {
   }
   return change === 0
     ? 'No change'
-    : `${change < 0 ? 'Down' : 'Up'} ${points(Math.abs(change))}`;
+    : `${change < 0 ? 'Down' : 'Up'} ${countOf(Math.abs(change), 'point')}`;
 }
 
-/** "9–14 points", for `unaidedDrops`. */
-export function dropsLabel({ least, most }) {
-  return least === most ? points(most) : `${least}–${most} points`;
-}
-
-export function dropsNote({ count }) {
-  return `On battery alone, ${countOf(count, 'night')}`;
+/** `unaidedDrops` as a figure's `{value, unit, note}`. */
+export function dropWords({ least, most, count }) {
+  return {
+    value: least === most ? `${most}` : `${least}–${most}`,
+    unit: most === 1 ? 'point' : 'points',
+    note: `${countOf(count, 'night')} on battery`,
+  };
 }
 
 export function spokenNight(night) {

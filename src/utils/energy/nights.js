@@ -8,6 +8,7 @@ export const NIGHT_HOURS = { start: 18, dusk: 22, dawn: 6, end: 10 };
 
 // A monitor that reports whole percents flickers by one.
 const SMALLEST_RISE = 2;
+const FULL = 99;
 const SUN_WATTS = 5;
 // An inverter/charger that is plugged in but idle draws a few watts.
 const SUPPLY_WATTS = 10;
@@ -95,9 +96,12 @@ function chargingMarks(night, fall, log) {
   if (supplies.length > 0) {
     return supplies;
   }
-  const sunless = within(log.charge, fall).filter(
-    ({ at }) => !isSunny(at, night, log),
-  );
+  const hours = within(log.charge, fall);
+  // A charger that the gateway does not measure shows only by this.
+  if (hours.length > 0 && hours.every(({ min }) => min >= FULL)) {
+    return ['full'];
+  }
+  const sunless = hours.filter(({ at }) => !isSunny(at, night, log));
   return hasRise(sunless) ? ['charged'] : [];
 }
 

@@ -1,0 +1,194 @@
+import fc from 'fast-check';
+import { DateTime } from 'luxon';
+import { fetchDays, fetchForecast, fetchNights } from '../../src/api/energy';
+import { DAY, HOUR } from '../../src/config/constants';
+import { totalOf } from '../../src/utils/energy/days';
+
+const SITE = { siteId: 7, timeZone: 'Europe/Amsterdam' };
+const timeOf = (iso, zone = SITE.timeZone) =>
+  DateTime.fromISO(iso, { zone }).toMillis();
+const NOW = timeOf('2027-06-15T12:00');
+const YESTERDAY = timeOf('2027-06-14');
+
+/** A `get` that answers with the records given for each `type/interval`. */
+const portalWith = replies =>
+  jest.fn(async (path, { type, interval }) => ({
+    body: { records: replies[`${type}/${interval}`] ?? {} },
+  }));
+
+/** A `get` for a steady 1 kW of use, in buckets that count from `start`. */
+async function steadyPortal(path, { type, interval, start, end }) {
+  const size = interval === 'days' ? DAY : HOUR;
+  const Bc = [];
+  for (let at = start * 1000; at <= end * 1000; at += size) {
+    Bc.push([at, Math.min(size, end * 1000 - at) / HOUR]);
+  }
+  return { body: { records: type === 'kwh' ? { Bc } : {} } };
+}
+
+async function yesterdayOf(get) {
+  const [day] = await fetchDays(get, SITE, { count: 2, now: NOW });
+  return day;
+}
+
+const hourly = (count, watts) =>
+  Array.from({ length: count }, (_, hour) => [YESTERDAY + hour * HOUR, watts]);
+
+describe('days', () => {
+  test('yield is all that left the panels, and use all that reached the loads', async () => {
+    const flows = {
+      Pc: 1,
+      Pb: 2,
+      Pg: 4,
+      Bc: 8,
+      Gc: 16,
+      gc: 32,
+      Gb: 64,
+      kwh: 127,
+    };
+    const records = Object.fromEntries(
+      Object.entries(flows).map(([code, kWh]) => [code, [[YESTERDAY, kWh]]]),
+    );
+
+    const day = await yesterdayOf(portalWith({ 'kwh/days': records }));
+
+    expect(day).toMatchObject({ solar: { kWh: 7 }, use: { kWh: 57 } });
+  });
+
+  test('a day that the reply skips has no data, and the total says so', async () => {
+    const get = portalWith({ 'kwh/days': { Bc: [[YESTERDAY, 1.5]] } });
+
+    const days = await fetchDays(get, SITE, { count: 3, now: NOW });
+
+    expect(days.map(({ use }) => use.kWh)).toEqual([null, 1.5, null]);
+    expect(totalOf(days, 'use')).toMatchObject({ kWh: 1.5, dayCount: 1 });
+  });
+
+  test('panels that were logged at 0 W all day yielded zero', async () => {
+    const get = portalWith({ 'custom/days': { Pdc: [[YESTERDAY, 0]] } });
+
+    const { solar } = await yesterdayOf(get);
+
+    expect(solar).toEqual({ kWh: 0, isEstimate: false });
+  });
+
+  test('without counters, only the hours that were logged make the estimate', async () => {
+    const get = portalWith({
+      'custom/days': { Pdc: [[YESTERDAY, 250]] },
+      'custom/hours': { Pdc: hourly(6, 250) },
+    });
+
+    const { solar } = await yesterdayOf(get);
+
+    expect(solar).toEqual({ kWh: 1.5, isEstimate: true });
+  });
+
+  test('counters that miss the DC loads give way to logged power', async () => {
+    const get = portalWith({
+      'kwh/days': { Gc: [[YESTERDAY, 0.02]] },
+      'custom/days': { dc: [[YESTERDAY, 125]] },
+      'custom/hours': { dc: hourly(24, 125) },
+    });
+
+    const { use } = await yesterdayOf(get);
+
+    expect(use).toEqual({ kWh: 3, isEstimate: true });
+  });
+
+  test('an hour of charging without a meter does not cancel the day’s use', async () => {
+    const get = portalWith({
+      'custom/days': { dc: [[YESTERDAY, -100]] },
+      'custom/hours': {
+        dc: [...hourly(4, 125), [YESTERDAY + 5 * HOUR, -1000]],
+      },
+    });
+
+    expect((await yesterdayOf(get)).use.kWh).toBe(0.5);
+  });
+
+  test('hours are not fetched while the counters agree with logged power', async () => {
+    const get = portalWith({
+      'kwh/days': { Pb: [[YESTERDAY, 2.3]] },
+      'custom/days': { Pdc: [[YESTERDAY, 100]] },
+    });
+
+    await yesterdayOf(get);
+
+    const intervals = get.mock.calls.map(([, query]) => query.interval);
+    expect(intervals).toEqual(['days', 'days']);
+  });
+
+  test.each([
+    ['2027-03-30T06:00', [24, 23, 24, 6]],
+    ['2027-11-02T06:00', [24, 25, 24, 6]],
+  ])(
+    'days follow the local midnight over the clock change before %s',
+    async (iso, hours) => {
+      const query = { count: 4, now: timeOf(iso) };
+
+      const days = await fetchDays(steadyPortal, SITE, query);
+
+      expect(days.map(({ use }) => Math.round(use.kWh))).toEqual(hours);
+    },
+  );
+
+  test('in any zone and month, each day gets exactly its own hours', async () => {
+    const day = fc.nat(730).map(count => NOW + count * DAY);
+    const zone = fc.constantFrom(
+      'America/Denver',
+      'America/Santiago',
+      'Australia/Lord_Howe',
+      'Asia/Kathmandu',
+      'Nowhere/Unknown',
+      null,
+    );
+
+    await fc.assert(
+      fc.asyncProperty(day, zone, async (now, timeZone) => {
+        const site = { ...SITE, timeZone };
+
+        const days = await fetchDays(steadyPortal, site, { count: 30, now });
+
+        expect(new Set(days.map(({ date }) => date)).size).toBe(30);
+        for (const { start, end, use } of days) {
+          expect(use.kWh).toBeCloseTo((end - start) / HOUR, 2);
+        }
+      }),
+      { numRuns: 40 },
+    );
+  });
+});
+
+test('the forecast’s watt-hours become kWh on the installation’s days', async () => {
+  const late = timeOf('2027-06-15T23:00');
+  const get = portalWith({
+    'forecast/hours': {
+      solar_yield_forecast: [
+        [late, 250],
+        [late + HOUR, 1500],
+      ],
+    },
+  });
+
+  const days = await fetchForecast(get, SITE, { now: NOW });
+
+  expect(days).toMatchObject([
+    { hours: [{ kWh: 0.25 }] },
+    { hours: [{ kWh: 1.5 }] },
+  ]);
+});
+
+test('a night takes the hours’ highest and lowest, not their means', async () => {
+  const bs = [
+    [timeOf('2027-06-14T18:00'), 89, 88, 90],
+    [timeOf('2027-06-15T06:00'), 64, 61, 66],
+  ];
+
+  const [night] = await fetchNights(
+    portalWith({ 'custom/hours': { bs } }),
+    SITE,
+    { now: NOW },
+  );
+
+  expect(night).toMatchObject({ evening: 90, low: 61 });
+});
