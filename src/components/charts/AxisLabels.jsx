@@ -1,14 +1,15 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LABEL_HEIGHT, TIME_LABEL_WIDTH } from '../../utils/chart/layout';
+import { LABEL_HEIGHT } from '../../utils/chart/layout';
 import MutedText from '../common/MutedText';
 import { LARGEST_TEXT_SCALE } from './marks';
+
+// Wider than the space between two, so that no language's label is cut.
+const TIME_WIDTH = 112;
 
 /** The values and times of a `chartLayout`, to lay over its canvas. */
 function AxisLabels({ layout }) {
   const height = LABEL_HEIGHT * layout.textScale;
-  // Wider than the space between two, so that no language's label is cut.
-  const timeWidth = 2 * TIME_LABEL_WIDTH;
 
   return (
     <View aria-hidden style={styles.layer}>
@@ -33,7 +34,7 @@ function AxisLabels({ layout }) {
           style={[
             styles.label,
             styles.time,
-            { left: x - timeWidth / 2, width: timeWidth },
+            { left: x - TIME_WIDTH / 2, width: TIME_WIDTH },
           ]}
         >
           {label}

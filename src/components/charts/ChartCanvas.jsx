@@ -12,6 +12,7 @@ import { useTheme } from 'react-native-paper';
 import { BAND_OPACITY, LIMIT_LOOKS } from './marks';
 
 const DOT_RADIUS = 2.5;
+const SHADE_OPACITY = 0.07;
 
 /** Draws a `chartLayout`, without its words. */
 function ChartCanvas({ layout, colour, isGreyed }) {
@@ -47,6 +48,7 @@ function ChartCanvas({ layout, colour, isGreyed }) {
       ))}
       {layout.curve !== '' && (
         <Group color={ink}>
+          <Path path={layout.shade} opacity={SHADE_OPACITY} />
           <Path path={layout.band} opacity={BAND_OPACITY} />
           <Path
             path={layout.curve}

@@ -12,7 +12,7 @@ import ChartFigures from './ChartFigures';
 import TouchChart from './TouchChart';
 
 // The curve is 2 pt thick, so closer points would not show.
-const COLUMN_WIDTH = 1.5;
+const COLUMN_WIDTH = 2;
 // The readout, the legend and the figures.
 const HEIGHT_OF_WORDS = 132;
 

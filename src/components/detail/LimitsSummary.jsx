@@ -22,7 +22,12 @@ export default function LimitsSummary({ panel, info }) {
   return (
     <Card title="Limits">
       {lines.map(({ level, rule, value }) => (
-        <View key={rule} accessible style={styles.line}>
+        <View
+          key={rule}
+          accessible
+          aria-label={`${rule} ${value}`}
+          style={styles.line}
+        >
           <Glyph name={LOOKS[level].icon} color={colors[LOOKS[level].ink]} />
           <View style={styles.words}>
             <Text variant="bodyMedium" style={styles.rule}>

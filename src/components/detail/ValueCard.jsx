@@ -4,14 +4,14 @@ import { GAP } from '../../config/layout';
 import { useNow } from '../../hooks/useNow';
 import { usePanelView } from '../../hooks/usePanelView';
 import { updateWords } from '../../utils/panelDetails';
-import { LOOKS, lookOf } from '../../utils/panelWords';
+import { isGreyed, LOOKS, lookOf } from '../../utils/panelWords';
 import Card from '../common/Card';
 import MutedText from '../common/MutedText';
 import Readout from '../panels/Readout';
 import StateBadge from '../panels/StateBadge';
 
-/** A panel's value at its largest, with its state and when it was measured. */
-export default function ValueCard({ panel, width }) {
+/** A panel's value at its largest, with its `source`, state and age. */
+export default function ValueCard({ panel, source, width }) {
   const { colors } = useTheme();
   const { condition, selectView } = usePanelView(panel);
   const updated = updateWords(condition, useNow());
@@ -19,7 +19,7 @@ export default function ValueCard({ panel, width }) {
   const { ink, ground } = LOOKS[look];
   const inks = {
     number: look === 'normal' ? colors.onSurface : colors[ink],
-    muted: colors.onSurfaceVariant,
+    muted: isGreyed(look) ? colors.outOfDate : colors.onSurfaceVariant,
   };
 
   return (
@@ -27,6 +27,7 @@ export default function ValueCard({ panel, width }) {
       testID="detail-value"
       style={[styles.card, { backgroundColor: colors[ground] }]}
     >
+      <MutedText variant="labelLarge">{source}</MutedText>
       <Readout selectView={selectView} width={width} height={72} inks={inks} />
       <View style={styles.state}>
         <StateBadge reading={condition} size={15} />
@@ -37,7 +38,7 @@ export default function ValueCard({ panel, width }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 8, gap: 0 },
+  card: { gap: 0 },
   state: {
     flexDirection: 'row',
     flexWrap: 'wrap',

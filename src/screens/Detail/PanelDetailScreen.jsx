@@ -55,7 +55,6 @@ function Details({ panel, navigation }) {
   return (
     <Page
       title={panel.label}
-      subtitle={`${deviceName} · ${info.name}`}
       actions={
         <>
           <HeroButton
@@ -68,7 +67,11 @@ function Details({ panel, navigation }) {
       }
     >
       <PageScroll>
-        <ValueCard panel={panel} width={width} />
+        <ValueCard
+          panel={panel}
+          source={`${deviceName} · ${info.name}`}
+          width={width}
+        />
         {isUnavailable && (
           <UnavailableCard deviceName={deviceName} onRelink={edit} />
         )}

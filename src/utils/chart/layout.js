@@ -7,7 +7,6 @@ import { valueAxis } from './valueAxis';
 
 // In points, at the normal text size.
 export const LABEL_HEIGHT = 16;
-export const TIME_LABEL_WIDTH = 56;
 const DIGIT_WIDTH = 7;
 const LABEL_GAP = 6;
 // Room for a dot that lies on the plot's edge.
@@ -50,6 +49,7 @@ export function chartLayout(series, info, panel, box) {
   const y = value => yInPanelUnit(inPanelUnit(value));
   const placed = mark => ({ ...mark, y: yInPanelUnit(mark.value) });
   const [low, high] = axis.domain;
+  const baseline = low < 0 && high >= 0 ? yInPanelUnit(0) : bottom;
 
   return {
     width,
@@ -58,13 +58,13 @@ export function chartLayout(series, info, panel, box) {
     plot: { left, right, top, bottom },
     x,
     y,
-    ...shapesOf(series.runs, x, y),
+    ...shapesOf(series.runs, x, y, baseline),
     limits: limits
       .filter(({ value }) => value >= low && value <= high)
       .map(placed),
     labelWidth,
     valueTicks: valueTicks.map(placed),
-    timeTicks: hasAxes ? placedTimes(series, x, box) : [],
+    timeTicks: hasAxes ? timeTicks(x, width, DIGIT_WIDTH * textScale) : [],
   };
 }
 
@@ -77,7 +77,7 @@ function limitsOf(panel) {
   );
 }
 
-function shapesOf(runs, x, y) {
+function shapesOf(runs, x, y, baseline) {
   const placed = runs.map(run =>
     run.map(({ at, mean, min, max }) => ({
       x: x(at),
@@ -87,28 +87,19 @@ function shapesOf(runs, x, y) {
     })),
   );
   const stretches = placed.filter(run => run.length > 1);
-  const curveOf = line(
-    point => point.x,
-    point => point.y,
-  ).digits(1);
-  const bandOf = area(
-    point => point.x,
-    point => point.yLow,
-    point => point.yHigh,
-  ).digits(1);
+  const pathOf = shape => stretches.map(run => shape.digits(1)(run)).join('');
+  const xOf = point => point.x;
 
   return {
-    curve: stretches.map(run => curveOf(run)).join(''),
-    band: stretches.map(run => bandOf(run)).join(''),
+    curve: pathOf(line(xOf, point => point.y)),
+    band: pathOf(
+      area(
+        xOf,
+        point => point.yLow,
+        point => point.yHigh,
+      ),
+    ),
+    shade: pathOf(area(xOf, baseline, point => point.y)),
     lonePoints: placed.filter(run => run.length === 1).flat(),
   };
-}
-
-function placedTimes(series, x, { width, textScale = 1 }) {
-  const labelWidth = TIME_LABEL_WIDTH * textScale;
-  const [left, right] = x.range();
-  const most = Math.max(1, Math.floor((right - left) / labelWidth));
-  return timeTicks(series, most)
-    .map(tick => ({ ...tick, x: x(tick.at) }))
-    .filter(tick => tick.x > labelWidth / 3 && tick.x < width - labelWidth / 3);
 }

@@ -5,17 +5,25 @@ import { DAY } from '../../config/constants';
 const WEEKDAY = { weekday: 'short' };
 const DATE = { day: 'numeric', month: 'short' };
 
-/** At most `most` round times of a period, as `[{at, label}]` on the phone's clock. */
-export function timeTicks({ start, end }, most) {
-  const format = tickFormat(end - start);
-  const dates = scaleTime([start, end], [0, 1]).ticks(7);
-  const every = Math.ceil(dates.length / most);
-  return dates
-    .filter((date, index) => index % every === 0)
+/**
+ * Round times along the scale `x`, as `[{at, x, label}]` on the phone's clock:
+ * as many as fit side by side in a chart of this `width`.
+ */
+export function timeTicks(x, width, letterWidth) {
+  const [start, end] = x.domain();
+  const ticks = scaleTime([start, end], [0, 1])
+    .ticks(7)
     .map(date => ({
       at: date.getTime(),
-      label: DateTime.fromJSDate(date).toLocaleString(format),
+      x: x(date),
+      label: DateTime.fromJSDate(date).toLocaleString(tickFormat(end - start)),
     }));
+  const labelWidth =
+    Math.max(...ticks.map(({ label }) => label.length + 0.5)) * letterWidth;
+  const every = Math.ceil(labelWidth / (ticks[1].x - ticks[0].x));
+  return ticks
+    .filter(tick => Math.min(tick.x, width - tick.x) > labelWidth / 3)
+    .filter((tick, index) => index % every === 0);
 }
 
 function tickFormat(span) {

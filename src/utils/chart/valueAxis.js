@@ -1,6 +1,8 @@
 import { scaleLinear } from 'd3-scale';
 import { formatNumber } from '../formatValue';
 
+const MOST_DECIMALS = 6;
+
 /**
  * The value axis, as `{domain, ticks: [{value, label}]}`, with every number in
  * the panel's unit. It takes in the limits that leave the curve at least
@@ -43,6 +45,7 @@ function atLeastWide(lowest, highest, width, unit) {
 function labelled(values) {
   const step = values.length > 1 ? values[1] - values[0] : 1;
   // Steps are 1, 2 or 5 times a power of ten, give or take float dust.
-  const decimals = Math.max(0, -Math.floor(Math.log10(step * 1.1)));
+  const needed = -Math.floor(Math.log10(step * 1.1));
+  const decimals = Math.min(Math.max(needed, 0), MOST_DECIMALS);
   return values.map(value => ({ value, label: formatNumber(value, decimals) }));
 }
