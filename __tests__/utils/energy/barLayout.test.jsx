@@ -15,7 +15,7 @@ const layoutOf = yields =>
     BOX,
   );
 
-test('a day of zero has a bar, and a day without data a ring', () => {
+test('a day of zero has a bar, and a day without data a cross', () => {
   const layout = layoutOf([0, null]);
 
   expect(layout.bars.map(({ x }) => dayAt(layout, x))).toEqual([0]);

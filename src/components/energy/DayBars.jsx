@@ -1,13 +1,15 @@
 import {
   Canvas,
-  Circle,
   Group,
   Line,
+  Path,
   RoundedRect,
 } from '@shopify/react-native-skia';
 import { memo } from 'react';
 import { useTheme } from 'react-native-paper';
 import { PART_LOOKS } from './looks';
+
+const crossAt = (x, y) => `M${x - 2.5},${y - 2.5} l5,5 m0,-5 l-5,5`;
 
 /** Draws a `barLayout`, without its words. */
 function DayBars({ layout, isGreyed }) {
@@ -36,7 +38,7 @@ function DayBars({ layout, isGreyed }) {
       ))}
       <Group color={colors.outline} style="stroke" strokeWidth={1.25}>
         {layout.blanks.map(x => (
-          <Circle key={x} cx={x} cy={plot.bottom - 7} r={2.5} />
+          <Path key={x} path={crossAt(x, plot.bottom - 8)} />
         ))}
       </Group>
     </Canvas>

@@ -56,7 +56,7 @@ export default function DayChart({ days, isGreyed }) {
       </GestureDetector>
       {layout.blanks.length > 0 && (
         <MutedText variant="bodySmall">
-          A ring marks a day without data.
+          A cross marks a day without data.
         </MutedText>
       )}
     </>

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
-import { chargeLabel } from '../../utils/energy/flowWords';
 import {
   changeLabel,
+  chargesLabel,
   NIGHT_MARKS,
   spokenNight,
 } from '../../utils/energy/nightWords';
@@ -24,7 +24,7 @@ export default function NightRow({ night, chargeNow, colour }) {
           {night.weekday} {night.date}
         </Text>
         <Text variant="titleMedium" style={styles.charges}>
-          {chargeLabel(night.evening)} → {chargeLabel(night.low)}
+          {chargesLabel(night)}
         </Text>
       </View>
       <ChargeSpan night={night} chargeNow={chargeNow} colour={colour} />

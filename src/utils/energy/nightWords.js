@@ -1,4 +1,5 @@
 import { countOf } from '../countOf';
+import { NO_VALUE } from '../formatValue';
 import { chargeLabel } from './flowWords';
 import { changeOf } from './nights';
 
@@ -12,6 +13,13 @@ export const NIGHT_MARKS = {
   empty: { word: 'No data', icon: 'alert', isDoubt: true },
   unfinished: { word: 'So far', icon: 'clock-outline' },
 };
+
+/** "85 % → 60 %", or one dash with both ends missing. */
+export function chargesLabel({ evening, low }) {
+  return evening === null && low === null
+    ? NO_VALUE
+    : `${chargeLabel(evening)} → ${chargeLabel(low)}`;
+}
 
 /** "Down 14 points", "Up 3 points", "No change", or null with an end missing. */
 export function changeLabel(night) {
