@@ -78,7 +78,7 @@ describe('a tank that vanishes', () => {
   });
 });
 
-test.each([[null], ['full'], ['12'], [[1]], [{ level: 1 }]])(
+test.each([[null], ['full'], ['12'], [true], [[1]], [{ level: 1 }]])(
   '%p where a number belongs is a dash, and trips no threshold',
   async value => {
     const phone = await showPanel(aPanel({ critLow: 15 }));

@@ -4,7 +4,7 @@ import { decodePayload } from '../../../src/services/feed/payload';
 test.each([
   ['{"value":12.5,"min":0,"max":20}', 12.5],
   ['{"value":"House"}', 'House'],
-  ['{"value":true}', 1],
+  ['{"value":true}', true],
   ['{"value":null}', null],
   ['{}', null],
   ['', null],
@@ -12,14 +12,16 @@ test.each([
   expect(decodePayload(payload)).toBe(value);
 });
 
-test('any payload gives a finite number, text or null', () => {
+test('any payload gives a finite number, text, a boolean or null', () => {
   const wrapped = fc.jsonValue().map(value => JSON.stringify({ value }));
   fc.assert(
     fc.property(fc.oneof(fc.string(), fc.json(), wrapped), payload => {
       const value = decodePayload(payload);
 
       expect(
-        value === null || typeof value === 'string' || Number.isFinite(value),
+        value === null ||
+          ['string', 'boolean'].includes(typeof value) ||
+          Number.isFinite(value),
       ).toBe(true);
     }),
   );
