@@ -198,3 +198,16 @@ test('an installation with too many readings is refused, and nothing is stored',
 
   expect(catalogOf(phone).scannedAt).toBeNull();
 });
+
+test('a position that the summary gives without a time is listed', async () => {
+  const phone = await startPhone({
+    login: LOGINS.monitorOnly,
+    prepare({ portal }) {
+      portal.blockBroker();
+    },
+  });
+
+  const { measuredAt } = await phone.scan();
+
+  expect(measuredAt).toHaveProperty(['gps/0/Position/Latitude'], null);
+});

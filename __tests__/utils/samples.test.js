@@ -55,3 +55,12 @@ test.each([
 ])('%j, absent from the last scan: %p, is %s', (sample, isAbsent, presence) => {
   expect(presenceOf(sample, isAbsent)).toBe(presence);
 });
+
+test('a value with no time does not borrow that of its device', () => {
+  const record = { ...polledAt(900), at: null };
+
+  expect(afterPoll(undefined, record, NOW)).toMatchObject({
+    at: null,
+    via: null,
+  });
+});

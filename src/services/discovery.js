@@ -46,6 +46,7 @@ function presentRecords(poll, gpsId) {
   return withDeviceTimes(withBrokerGps(records, gpsId))
     .filter(
       ({ deviceAt }) =>
+        deviceAt === null ||
         !hasMissedUploads(deviceAt, loggingInterval, uploadedAt),
     )
     .map(record => ({ ...record, source }));

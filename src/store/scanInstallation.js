@@ -37,7 +37,7 @@ export async function scanInstallation(runtime, installation) {
   const measuredAt = {};
   for (const { id, value, at, deviceAt } of scan.found) {
     values[id] = value;
-    measuredAt[id] = deviceAt ?? at;
+    measuredAt[id] = at === null ? null : (deviceAt ?? at);
   }
   return { values, measuredAt };
 }

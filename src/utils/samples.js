@@ -8,14 +8,13 @@ export function afterPoll(held, record, now) {
   if (held?.via === 'feed') {
     return held;
   }
-  const via = record.isCurrent ? 'poll' : null;
+  const via = record.isCurrent && record.at !== null ? 'poll' : null;
   // A time in the future was taken before the phone's clock was set back.
   const isHeldNewer = held && held.at > record.deviceAt && held.at <= now;
   if (isHeldNewer) {
     return { ...held, via };
   }
-  const at = record.at ?? record.deviceAt;
-  return { value: record.value, isGone: false, at, via };
+  return { value: record.value, isGone: false, at: record.at, via };
 }
 
 /**

@@ -2,11 +2,13 @@ import { sum } from '../numbers';
 import { describe, latestOf } from './attributes';
 
 /** One value for the whole site. */
-const SITE_CODES = 'v vrm gsu lt lg ls la bv bs bc bt bst ss'.split(' ');
+const SITE_CODES = 'v vrm gsu lt lg bv bs bc bt bst ss'.split(' ');
 /** One entry for all devices of a type, told apart in `instances`. */
 const DEVICE_CODES = 'S s Agl ASoc tl tr tf tcn tsT tst tscn'.split(' ');
 /** These have no value outside `instances`. */
 const INSTANCES_ONLY = ['tl', 'tcn'];
+/** The position comes without a time. */
+const UNDATED = ['lt', 'lg'];
 
 const SUMMARIES = [
   { code: 'consumption', description: 'Consumption', parts: ['a1', 'dc'] },
@@ -42,6 +44,7 @@ function entryOf(code, attributes) {
       instance: last.instance,
       ...valueFields(last),
     }),
+    ...(UNDATED.includes(code) && { timestamp: null }),
     ...(DEVICE_CODES.includes(code) && {
       instances: Object.fromEntries(
         devices.map(device => [device.instance, valueFields(device)]),
