@@ -85,7 +85,10 @@ describe('findRenumbering', () => {
   const volume = aPanel({ readingId: 'tank/1/Remaining' });
 
   /** Fresh tank 1 is gone, and the `present` tanks have only a level. */
-  function find(present, { chosenId = level.readingId, others = [] } = {}) {
+  function find(
+    present,
+    { chosenId = level.readingId, others = [], lost = { 1: FRESH } } = {},
+  ) {
     const readings = Object.fromEntries(
       Object.keys(present).map(n => [
         `tank/${n}/Level`,
@@ -98,7 +101,7 @@ describe('findRenumbering', () => {
       panels: [level, volume, ...others],
       lostPanels: [level, volume],
       catalog: {
-        devices: tanks({ 1: FRESH, ...present }),
+        devices: tanks({ ...lost, ...present }),
         readings,
         scannedAt: 1,
       },
@@ -114,6 +117,10 @@ describe('findRenumbering', () => {
 
   test('there is no guess between two like devices', () => {
     expect(find({ 2: FRESH, 3: FRESH })).toBeNull();
+  });
+
+  test('there is no guess for a device of which nothing is known', () => {
+    expect(find({ 2: BLACK }, { lost: {} })).toBeNull();
   });
 
   test('the owner’s choice settles it', () => {

@@ -78,6 +78,10 @@ function twinsOf(panel, catalog, facts) {
 
 // A twin that the dashboard already shows is a neighbour, not a successor.
 function guessSuccessor(panel, catalog, panels) {
+  // Nothing is known of a device that came from another installation's backup.
+  if (!catalog.devices[panel.deviceId]) {
+    return null;
+  }
   const shown = new Set(panels.map(({ deviceId }) => deviceId));
   const twins = twinsOf(panel, catalog, ['kind', 'productName', 'customName']);
   const unshown = twins.filter(({ id }) => !shown.has(id));
