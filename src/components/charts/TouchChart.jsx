@@ -1,12 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
-import { SECOND } from '../../config/constants';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useChartTouch } from '../../hooks/useChartTouch';
 import { chartLayout } from '../../utils/chart/layout';
 import { nearestPoint } from '../../utils/chart/series';
 import AxisLabels from './AxisLabels';
@@ -15,9 +10,6 @@ import ChartCursor from './ChartCursor';
 import ChartLegend from './ChartLegend';
 import { LARGEST_TEXT_SCALE } from './marks';
 import PointReadout from './PointReadout';
-
-// A finger that moves this far sideways reads the chart; up or down, it scrolls the page.
-const SLACK = 7;
 
 /** A chart with axes and a legend, whose points a tap or a sideways drag reads. */
 export default function TouchChart({
@@ -44,23 +36,7 @@ export default function TouchChart({
   const [touchedX, setTouchedX] = useState(null);
   const point =
     touchedX === null ? null : nearestPoint(series, layout.x.invert(touchedX));
-  const readAt = ({ x }) => setTouchedX(x);
-  const gesture = useCompetingGestures(
-    usePanGesture({
-      testID: 'chart-drag',
-      activeOffsetX: [-SLACK, SLACK],
-      failOffsetY: [-SLACK, SLACK],
-      runOnJS: true,
-      onActivate: readAt,
-      onUpdate: readAt,
-    }),
-    useTapGesture({
-      maxDuration: 10 * SECOND,
-      maxDistance: SLACK,
-      runOnJS: true,
-      onActivate: readAt,
-    }),
-  );
+  const gesture = useChartTouch(({ x }) => setTouchedX(x));
 
   return (
     <View>

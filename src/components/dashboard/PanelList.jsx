@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GAP } from '../../config/layout';
 import { usePagePadding } from '../../hooks/usePagePadding';
 import { dashboardRows } from '../../utils/dashboardRows';
 import MutedText from '../common/MutedText';
+import VirtualList from '../common/VirtualList';
 import { ADD_BUTTON_SIZE } from './AddPanelButton';
 import PanelRow from './PanelRow';
 import SectionHeading from './SectionHeading';
@@ -50,13 +50,12 @@ export default function PanelList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       testID="panel-list"
       data={rows}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
       renderItem={renderRow}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         paddingHorizontal,
         paddingBottom: paddingBottom + ADD_BUTTON_SIZE,

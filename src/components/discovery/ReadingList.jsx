@@ -1,13 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { usePagePadding } from '../../hooks/usePagePadding';
 import { useWatchInView } from '../../hooks/useWatchInView';
+import VirtualList from '../common/VirtualList';
 import DeviceFoot from './DeviceFoot';
 import DeviceHeading from './DeviceHeading';
-import ListCell from './ListCell';
 import ReadingRow from './ReadingRow';
 
 // `useWatchInView` does the waiting.
@@ -92,14 +91,13 @@ export default function ReadingList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={scroller}
       testID="reading-list"
       data={rows}
       keyExtractor={idOf}
       getItemType={typeOf}
       renderItem={renderRow}
-      CellRendererComponent={ListCell}
       stickyHeaderIndices={isScrolled ? headingPlaces : undefined}
       onScroll={({ nativeEvent }) =>
         setIsScrolled(nativeEvent.contentOffset.y > 0)
@@ -108,8 +106,6 @@ export default function ReadingList({
       ListEmptyComponent={empty}
       viewabilityConfig={VIEWABILITY}
       onViewableItemsChanged={onViewableItemsChanged}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={{ paddingBottom }}
     />

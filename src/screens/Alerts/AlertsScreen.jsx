@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AlertsSummary from '../../components/alerts/AlertsSummary';
@@ -6,6 +5,7 @@ import LogEntryRow from '../../components/alerts/LogEntryRow';
 import Choices from '../../components/common/Choices';
 import EmptyState from '../../components/common/EmptyState';
 import MutedText from '../../components/common/MutedText';
+import VirtualList from '../../components/common/VirtualList';
 import Page from '../../components/layout/Page';
 import { GAP, GUTTER } from '../../config/layout';
 import { useAlertLog } from '../../hooks/useAlertLog';
@@ -47,7 +47,7 @@ export default function AlertsScreen({ navigation }) {
 
   return (
     <Page title="Alerts">
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={({ key }) => key}
         getItemType={({ entry }) => (entry ? 'entry' : 'day')}
@@ -83,7 +83,6 @@ export default function AlertsScreen({ navigation }) {
             />
           )
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={padding}
       />
     </Page>

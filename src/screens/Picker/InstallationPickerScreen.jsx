@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ActionButton from '../../components/common/ActionButton';
 import EmptyState from '../../components/common/EmptyState';
 import Notice from '../../components/common/Notice';
 import SearchField from '../../components/common/SearchField';
+import VirtualList from '../../components/common/VirtualList';
 import InstallationRow from '../../components/connect/InstallationRow';
 import Page from '../../components/layout/Page';
 import { GAP } from '../../config/layout';
@@ -46,7 +46,7 @@ export default function InstallationPickerScreen({ navigation }) {
           </Notice>
         )}
       </View>
-      <FlashList
+      <VirtualList
         data={installations.filter(({ name }) => matches(searchable(name)))}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
@@ -86,8 +86,6 @@ export default function InstallationPickerScreen({ navigation }) {
         }
         refreshing={isFetching}
         onRefresh={refetch}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={padding}
       />
     </Page>
