@@ -1,16 +1,14 @@
-import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import { REMEMBER_REHYDRATED, rememberReducer } from 'redux-remember';
+import { configureStore } from '@reduxjs/toolkit';
+import { rememberReducer } from 'redux-remember';
 import { createReviewMiddleware } from './alerts/review';
+import { observe } from './observe';
 import { createPersistence } from './persistence';
 import { NewerFormatError } from './persistence/format';
 import { rootReducer } from './rootReducer';
 import { recordsSkipped, saveSettled, storageRefused } from './slices/session';
 
-/** The store and its storage. Thunks and listeners get `runtime` as their extra. */
+/** The store and its storage. Thunks get `runtime` as their extra. */
 export function createStore(runtime) {
-  const listeners = createListenerMiddleware({ extra: runtime });
-  const listen = listeners.startListening;
-
   const persistence = createPersistence({
     storage: runtime.services.storage,
     getState: () => store.getState(),
@@ -29,14 +27,13 @@ export function createStore(runtime) {
         thunk: { extraArgument: runtime },
         immutableCheck: false,
         serializableCheck: false,
-      })
-        .prepend(listeners.middleware)
-        .concat(createReviewMiddleware(runtime)),
-    enhancers: getDefault => getDefault().prepend(persistence.enhancer),
+      }).concat(createReviewMiddleware(runtime)),
+    enhancers: getDefault => getDefault().concat(persistence.enhancer),
   });
 
   const rehydrated = new Promise(resolve => {
-    listen({ type: REMEMBER_REHYDRATED, effect: resolve });
+    const selectIsOpen = state => state.session.storage === 'open';
+    observe(store, selectIsOpen, isOpen => isOpen && resolve());
   });
 
   /** Loads the stored data, and resolves to whether it could. */
@@ -56,5 +53,5 @@ export function createStore(runtime) {
   }
 
   const { save, clear } = persistence;
-  return { store, listen, storedData: { load, save, clear } };
+  return { store, storedData: { load, save, clear } };
 }
