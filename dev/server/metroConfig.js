@@ -18,6 +18,7 @@ export function createMetroConfig(port) {
           platform,
         ),
     },
+    transformerPath: require.resolve('./transformWorker'),
     transformer: {
       assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
     },
