@@ -30,6 +30,7 @@ module.exports = {
       displayName: 'rules',
       testMatch: ['<rootDir>/__tests__/{utils,config,api,dev}/**/*.test.js'],
       setupFiles: ['./test/setup/properties.js'],
+      transform: { '\\.m?js$': 'babel-jest' },
     },
     {
       ...shared,
