@@ -1,7 +1,8 @@
+import { AxiosError } from 'axios';
 import { LOGINS } from '../../dev/logins';
 import { createSimulatedPortal } from '../../dev/portal';
 import { createPortalClient } from '../../src/api/portalClient';
-import { MINUTE, SECOND } from '../../src/config/constants';
+import { DAY, MINUTE, SECOND } from '../../src/config/constants';
 
 const { token, email } = LOGINS.one;
 let portal;
@@ -86,6 +87,70 @@ test.each([
   await jest.advanceTimersByTimeAsync(2 * SECOND);
 
   expect((await outcome).body.success).toBe(true);
+});
+
+describe('after a 429', () => {
+  /** Gives the `ask` of a client whose first request met a 429 and was cancelled. */
+  async function toldToWait(seconds) {
+    const client = createPortalClient({ adapter: portal.adapter });
+    const ask = signal =>
+      client.get('/users/me', { token, signal }).catch(error => error);
+    const headers = { 'retry-after': String(seconds) };
+    portal.answerNext('users/me', { status: 429, headers });
+    const canceller = new AbortController();
+    ask(canceller.signal);
+    await jest.advanceTimersByTimeAsync(100);
+    canceller.abort();
+    portal.clearRecords();
+    return ask;
+  }
+
+  test('a later request waits too', async () => {
+    const ask = await toldToWait(40);
+
+    const outcome = ask();
+    await jest.advanceTimersByTimeAsync(39 * SECOND);
+    expect(portal.requests).toEqual([]);
+    await jest.advanceTimersByTimeAsync(2 * SECOND);
+
+    expect((await outcome).body.success).toBe(true);
+  });
+
+  test('with over a minute to wait, a request is "busy" and is not sent', async () => {
+    const ask = await toldToWait(3600);
+
+    const error = await ask();
+
+    expect(error.kind).toBe('busy');
+    expect(portal.requests).toEqual([]);
+  });
+
+  test('a clock that is set back does not lengthen the wait', async () => {
+    const ask = await toldToWait(40);
+
+    jest.setSystemTime(Date.now() - DAY);
+
+    expect((await ask()).body.success).toBe(true);
+  });
+});
+
+test('Android’s timeout, which comes as a network error, is not "Offline"', async () => {
+  portal.adapter = async config => {
+    const request = { responseText: 'timeout' };
+    throw new AxiosError('Network Error', 'ERR_NETWORK', config, request);
+  };
+
+  const error = await outcomeOfAsking();
+
+  expect(error.kind).toBe('timeout');
+});
+
+test('a request neither sends nor keeps cookies', async () => {
+  const adapter = jest.spyOn(portal, 'adapter');
+
+  await outcomeOfAsking();
+
+  expect(adapter.mock.lastCall[0].withCredentials).toBe(false);
 });
 
 test('a missing network is "Offline"', async () => {

@@ -1,11 +1,11 @@
 import axios from 'axios';
-import axiosRetry, { exponentialDelay, retryAfter } from 'axios-retry';
+import axiosRetry, { exponentialDelay } from 'axios-retry';
 import { PORTAL_URL, SECOND } from '../config/constants';
 import { PortalError } from './PortalError';
+import { obeyRateLimit } from './rateLimit';
 
 const TIMEOUT = 10 * SECOND;
 const BACKOFF_STEP = 500;
-const WAIT_WHEN_BUSY = 10 * SECOND;
 
 const KIND_BY_STATUS = {
   401: 'rejected',
@@ -26,8 +26,12 @@ export function createPortalClient({ baseURL = PORTAL_URL, adapter } = {}) {
     adapter,
     timeout: TIMEOUT,
     responseType: 'text',
+    // React Native would keep the portal's cookies on disk, past a sign-out.
+    withCredentials: false,
   });
 
+  // First, so that it sees a 429 before the retry, which it then holds back.
+  obeyRateLimit(http);
   axiosRetry(http, {
     retries: 2,
     shouldResetTimeout: true,
@@ -35,7 +39,7 @@ export function createPortalClient({ baseURL = PORTAL_URL, adapter } = {}) {
       !axios.isCancel(error) && RETRIED_KINDS.includes(kindOf(error)),
     retryDelay: (attempt, error) =>
       kindOf(error) === 'busy'
-        ? retryAfter(error) || WAIT_WHEN_BUSY
+        ? 0
         : exponentialDelay(attempt, undefined, BACKOFF_STEP),
   });
 
@@ -62,10 +66,18 @@ export function createPortalClient({ baseURL = PORTAL_URL, adapter } = {}) {
 }
 
 function kindOf(error) {
+  if (error instanceof PortalError) {
+    return error.kind;
+  }
   if (error.response) {
     return KIND_BY_STATUS[error.response.status] ?? 'failed';
   }
-  return TIMEOUT_CODES.includes(error.code) ? 'timeout' : 'offline';
+  return isTimeout(error) ? 'timeout' : 'offline';
+}
+
+// On Android a timeout comes as a network error, with OkHttp's word as the reply.
+function isTimeout({ code, request }) {
+  return TIMEOUT_CODES.includes(code) || request?.responseText === 'timeout';
 }
 
 function parseBody(text) {
