@@ -31,6 +31,9 @@ export function createBroker({ connect: openSocket = mqtt.connect, url } = {}) {
     function close() {
       isClosed = true;
       client.end(true);
+      // Android ignores the closing of a socket that is still connecting.
+      const socket = client.stream?.socket;
+      socket?.addEventListener('open', () => socket.close());
     }
 
     function fail() {
