@@ -144,6 +144,19 @@ describe('the background check', () => {
     expect(notified(phone)).toHaveLength(1);
   });
 
+  test('judges what it has when its window ends with no timer having fired', async () => {
+    const phone = await startAsleep();
+    phone.portal.answerNext('alarm-log', { status: 503 });
+    const window = new AbortController();
+    phone.runtime.checkInBackground(window.signal);
+    await pass(0);
+
+    window.abort();
+    await pass(0);
+
+    expect(notified(phone)).toEqual([expect.stringContaining('28 %')]);
+  });
+
   test('waits for its notification, but not past its time', async () => {
     const phone = await startAsleep();
     phone.services.notifications.show = () => new Promise(() => {});

@@ -32,6 +32,7 @@ async function startUsedPhone() {
   });
   await happen(() => phone.runtime.purchases.buy());
   await happen(() => phone.portal.setValue(VAN.siteId, CHARGE, 28));
+  await happen(() => phone.portal.dropSockets()); // which leaves a poll
   await pass(90 * SECOND);
   return phone;
 }

@@ -1,8 +1,10 @@
 import { LOGINS } from '../../dev/logins';
 import { BOAT, VAN } from '../../dev/portal';
-import { MAX_READINGS, MINUTE } from '../../src/config/constants';
+import { MAX_READINGS, MINUTE, SECOND } from '../../src/config/constants';
+import { scanInstallation } from '../../src/store/scanInstallation';
 import { selectDeviceNames } from '../../src/store/selectors/readings';
 import { selectCatalog } from '../../src/store/slices/catalogs';
+import { selectInstallation } from '../../src/store/slices/connection';
 import { settingsChanged } from '../../src/store/slices/settings';
 import { aPanel } from '../../test/panels';
 import { happen, pass, START_TIME, startPhone } from '../../test/phone';
@@ -28,6 +30,18 @@ describe('joining the two sources', () => {
     const phone = await startPhone({ scanned: true });
 
     expect(sourcesOf(phone, CHARGE)).toEqual(['diagnostics', 'broker']);
+  });
+
+  test('the portal’s part survives when polling stops halfway', async () => {
+    const phone = await startPhone();
+    phone.portal.answerNext('diagnostics', { delayMs: 5 * SECOND }, Infinity);
+    await happen(() => phone.portal.dropSockets());
+
+    const installation = selectInstallation(phone.state());
+    const scan = scanInstallation(phone.runtime, installation);
+    await Promise.allSettled([scan, pass(10 * SECOND)]);
+
+    expect(sourcesOf(phone, CHARGE)).toContain('diagnostics');
   });
 
   test('the portal’s GPS 0 is the broker’s GPS', async () => {

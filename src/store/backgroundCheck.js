@@ -1,28 +1,33 @@
 import { fetchAlarmLog } from '../api/alarmLog';
 import { SECOND } from '../config/constants';
-import { pollPortal } from '../services/poll';
 import { reviewPortalAlarms } from './alerts/portalAlarms';
 import { observe } from './observe';
 import { backgroundChecked } from './slices/alertDelivery';
 import { selectPortalLog } from './slices/alerts';
 import { selectInstallation, selectInstallationId } from './slices/connection';
 import { pollingStopped } from './slices/live';
-import { applyPoll, pollQuery } from './watching/polls';
+import { applyPoll, pollKey, pollOnce } from './watching/polls';
 
 // The OS's window is about 30 s. The last seconds are for notifying and saving.
 const ASK_FOR = 20 * SECOND;
 const FINISH_WITHIN = 24 * SECOND;
 
-/** The task for the OS's background window. It ends in time, and never rejects. */
+/**
+ * The task for the OS's background window. It ends in time, and never rejects.
+ *
+ * Android runs no timer for an app that is out of view but not closed. There a
+ * retry never comes, and only the abort of `windowSignal` ends the wait for it.
+ */
 export function createBackgroundCheck(runtime) {
   let lastRequests = null;
 
-  return async function checkInBackground() {
+  return async function checkInBackground(windowSignal) {
     // The OS may have frozen the last check halfway.
     lastRequests?.abort();
     const requests = new AbortController();
     lastRequests = requests;
     const isLatest = () => requests === lastRequests;
+    windowSignal?.addEventListener('abort', () => requests.abort());
 
     const timers = [setTimeout(() => requests.abort(), ASK_FOR)];
     const timeIsUp = new Promise(resolve => {
@@ -63,7 +68,7 @@ async function check(runtime, requests, isLatest) {
 
 /** Resolves to `{poll, alarmLog}`, without those that could not be had. */
 async function ask(runtime, installation, signal) {
-  const { store, account, queryClient } = runtime;
+  const { store, account } = runtime;
   try {
     await account.loadToken();
   } catch {
@@ -71,9 +76,8 @@ async function ask(runtime, installation, signal) {
     return {};
   }
   const get = account.reader(signal);
-  const { queryKey } = pollQuery(runtime, installation);
   const [poll, alarmLog] = await Promise.allSettled([
-    pollPortal(get, installation, queryClient.getQueryData(queryKey)),
+    pollOnce(runtime, installation, signal),
     fetchAlarmLog(get, installation, selectPortalLog(store.getState()).lastId),
   ]);
   return { poll: poll.value, alarmLog: alarmLog.value };
@@ -82,7 +86,7 @@ async function ask(runtime, installation, signal) {
 function judge(runtime, installation, { poll, alarmLog }) {
   const { store, queryClient } = runtime;
   if (poll) {
-    queryClient.setQueryData(pollQuery(runtime, installation).queryKey, poll);
+    queryClient.setQueryData(pollKey(installation), poll);
     store.dispatch(applyPoll(poll));
   }
   if (alarmLog) {

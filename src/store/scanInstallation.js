@@ -5,7 +5,7 @@ import { splitReadingId } from '../utils/readingId';
 import { catalogScanned, selectCatalog } from './slices/catalogs';
 import { selectInstallationId } from './slices/connection';
 import { selectPanelsByReading } from './slices/dashboards';
-import { pollQuery } from './watching/polls';
+import { pollOnce } from './watching/polls';
 
 /**
  * Asks the portal and the broker what the installation has, and updates its
@@ -43,18 +43,24 @@ export async function scanInstallation(runtime, installation) {
 }
 
 async function askBoth(runtime, installation) {
-  const { store, queryClient, watcher } = runtime;
-  const polled = queryClient.fetchQuery(pollQuery(runtime, installation)).then(
+  const { store, watcher } = runtime;
+  const catalog = selectCatalog(store.getState());
+  // Not through polling's query, which is cancelled when the feed returns.
+  const polled = pollOnce(runtime, installation).then(
     poll => ({ poll }),
     pollError => ({ poll: null, pollError }),
   );
 
   // A sleeping gateway answers only for devices that it is asked about by name.
   const deviceIds = store.getState().settings.dataSaver
-    ? knownDeviceIds(selectCatalog(store.getState()), (await polled).poll)
-    : [];
+    ? knownDeviceIds(catalog, (await polled).poll)
+    : brokerDeviceIds(catalog);
   const broker = await watcher.scanBroker(deviceIds);
   return { ...(await polled), broker };
+}
+
+function brokerDeviceIds({ devices }) {
+  return Object.keys(devices).filter(id => devices[id].isOnBroker);
 }
 
 function knownDeviceIds(catalog, poll) {

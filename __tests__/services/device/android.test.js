@@ -1,7 +1,8 @@
-import { native } from './nativeModules';
+import { emitNative, native } from './nativeModules';
 import { existsSync } from 'fs';
 import path from 'path';
 
+import { createBackground } from '../../../src/services/device/background';
 import { canShowMap } from '../../../src/services/device/mapSupport';
 import { createNotifications } from '../../../src/services/device/notifications';
 import { createPermissions } from '../../../src/services/device/permissions';
@@ -80,3 +81,19 @@ test.each([true, false])(
     expect(canShowMap()).toBe(isPresent);
   },
 );
+
+test('a window that runs out lets its task wind up before it is finished', async () => {
+  const steps = [];
+  native.RNBackgroundFetch.finish.mockImplementation(() =>
+    steps.push('finish'),
+  );
+  await createBackground().start(async signal => {
+    await new Promise(resolve => signal?.addEventListener('abort', resolve));
+    steps.push('wind up');
+  });
+  await emitNative('fetch', { taskId: 'window', timeout: false });
+
+  await emitNative('fetch', { taskId: 'window', timeout: true });
+
+  expect(steps).toEqual(['wind up', 'finish']);
+});

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 
 const SCHEDULE = {
@@ -19,14 +20,32 @@ async function runThenFinish(task, taskId) {
 
 /** Runs an async task in the background windows that the OS hands out. */
 export function createBackground() {
+  let currentWindow = null;
+
+  function openWindow(task, taskId) {
+    currentWindow = new AbortController();
+    return runThenFinish(() => task(currentWindow.signal), taskId);
+  }
+
+  // Android leaves the task a few seconds to wind up. iOS leaves none.
+  function endWindow(taskId) {
+    currentWindow?.abort();
+    if (Platform.OS === 'ios') {
+      BackgroundFetch.finish(taskId);
+    }
+  }
+
   return {
-    /** Resolves to false when the OS denies the app background refresh. */
+    /**
+     * Schedules `task(signal)`, whose signal aborts when its window runs out.
+     * Resolves to false when the OS denies the app background refresh.
+     */
     async start(task) {
       try {
         await BackgroundFetch.configure(
           SCHEDULE,
-          taskId => runThenFinish(task, taskId),
-          timedOutId => BackgroundFetch.finish(timedOutId),
+          taskId => openWindow(task, taskId),
+          endWindow,
         );
       } catch {
         // iOS denies by rejecting. Android only tells through `status`.

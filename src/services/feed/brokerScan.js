@@ -1,20 +1,25 @@
 import { MAX_READINGS, SECOND } from '../../config/constants';
 import { isNamingReading } from '../../utils/deviceFacts';
-import { isListed } from '../../utils/readingId';
+import { isListed, splitReadingId } from '../../utils/readingId';
 import { EVERYTHING, FULL_PUBLISH_END, HEARTBEAT } from './filters';
 
 const PATIENCE = 4 * SECOND;
-// The end marker may belong to an earlier request, with ours still coming.
 const PATIENCE_AFTER_END = 0.4 * SECOND;
 
 /**
  * Collects every reading that the gateway has, until no new one comes, and
- * calls `onDone({values, isComplete})`. Under Data saver it reads the given
- * devices only, which leaves the gateway asleep and is never complete.
+ * calls `onDone({values, isComplete})`. `deviceIds` are the devices to expect.
+ * Under Data saver it reads only those, which leaves the gateway asleep and is
+ * never complete.
  *
  * `values` holds `{value, at}`, with no time for a retained value.
  */
-export function scanBroker(connection, { dataSaver, deviceIds }, onDone) {
+export function scanBroker(
+  connection,
+  { dataSaver, deviceIds, hasHeartbeat },
+  onDone,
+) {
+  const awaited = new Set(deviceIds);
   const seen = new Set();
   const values = new Map();
   let timer = null;
@@ -26,23 +31,26 @@ export function scanBroker(connection, { dataSaver, deviceIds }, onDone) {
 
   function finishWhenQuiet() {
     const hasEnded = seen.has(FULL_PUBLISH_END);
+    // The end marker may belong to an earlier request, with ours still coming.
+    const looksWhole = hasEnded && awaited.size === 0;
     clearTimeout(timer);
     timer = setTimeout(
       () => {
         connection.unsubscribe([EVERYTHING]);
         finish(!dataSaver && (hasEnded || isOldFirmware()));
       },
-      hasEnded ? PATIENCE_AFTER_END : PATIENCE,
+      looksWhole ? PATIENCE_AFTER_END : PATIENCE,
     );
   }
 
   // Firmware before 3.20 sends neither heartbeats nor an end marker.
   function isOldFirmware() {
-    return values.size > 0 && !seen.has(HEARTBEAT);
+    return values.size > 0 && !hasHeartbeat && !seen.has(HEARTBEAT);
   }
 
   function receive({ id, value, isGone, isRetained }) {
-    if (isGone || values.size > MAX_READINGS) {
+    const isIdling = id === HEARTBEAT && seen.has(FULL_PUBLISH_END);
+    if (isGone || isIdling || values.size > MAX_READINGS) {
       return;
     }
     if (isListed(id) || isNamingReading(id)) {
@@ -50,6 +58,7 @@ export function scanBroker(connection, { dataSaver, deviceIds }, onDone) {
     }
     if (!seen.has(id)) {
       seen.add(id);
+      awaited.delete(splitReadingId(id).deviceId);
       finishWhenQuiet();
     }
   }

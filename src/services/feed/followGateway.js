@@ -106,5 +106,10 @@ export function followGateway(connection, { readingIds, dataSaver }, listener) {
   const alwaysOn = dataSaver ? [] : [HEARTBEAT, ...ALARM_FILTERS];
   subscribe([...alwaysOn, ...readingIds], askForEverything);
 
-  return { receive, watch, stop: () => clearInterval(ticker) };
+  return {
+    receive,
+    watch,
+    hasHeartbeat: () => hasHeartbeat,
+    stop: () => clearInterval(ticker),
+  };
 }

@@ -84,7 +84,12 @@ export function startLiveFeed({ broker, login, dataSaver }, listener) {
   function startWantedScan() {
     if (wantedScan && gateway) {
       const { deviceIds } = wantedScan;
-      runningScan = scanBroker(connection, { dataSaver, deviceIds }, endScan);
+      const hasHeartbeat = gateway.hasHeartbeat();
+      runningScan = scanBroker(
+        connection,
+        { dataSaver, deviceIds, hasHeartbeat },
+        endScan,
+      );
     }
   }
 

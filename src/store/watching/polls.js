@@ -15,19 +15,13 @@ import {
 import { selectCatalog } from '../slices/catalogs';
 import { pollAnswered } from '../slices/live';
 
-/** One installation's poll, shared by the open app, discovery and the background check. */
-export function pollQuery({ account }, installation) {
-  return {
-    queryKey: ['poll', installation.id],
-    queryFn: ({ client, queryKey, signal }) =>
-      pollPortal(
-        account.reader(signal),
-        installation,
-        client.getQueryData(queryKey),
-      ),
-    staleTime: 0,
-    structuralSharing: false,
-  };
+/** Where React Query holds an installation's last poll. */
+export const pollKey = installation => ['poll', installation.id];
+
+/** One poll, which reuses the values of the last while nothing new was uploaded. */
+export function pollOnce({ account, queryClient }, installation, signal) {
+  const previous = queryClient.getQueryData(pollKey(installation));
+  return pollPortal(account.reader(signal), installation, previous);
 }
 
 /** Stores what a poll of the active installation says of the readings in use. */
