@@ -53,5 +53,7 @@ export function createRuntime(services) {
   }
 
   open();
+  // The OS can start the app unseen, at a time when its files are locked.
+  services.appState.subscribe(isActive => isActive && open());
   return runtime;
 }

@@ -1,9 +1,11 @@
 import { VAN } from '../../../dev/portal';
 import { MINUTE, SECOND } from '../../../src/config/constants';
+import { catalogScanned } from '../../../src/store/slices/catalogs';
 import {
   editDashboard,
   selectPanels,
 } from '../../../src/store/slices/dashboards';
+import { EMPTY_CATALOG } from '../../../src/utils/catalog';
 import { savePanel } from '../../../src/utils/dashboardEdits';
 import { aPanel } from '../../../test/panels';
 import { happen, pass, startPhone } from '../../../test/phone';
@@ -58,6 +60,39 @@ test('live values do not cause a write each', async () => {
   }
 
   expect(services.storage.writes - writesBefore).toBeLessThanOrEqual(6);
+});
+
+test('data that was locked at a background start opens with the app', async () => {
+  const phone = await startPhone({ panels });
+  await phone.restart(({ services }) => {
+    services.appState.set(false);
+    services.storage.failNextRead('dashboards');
+  });
+
+  await happen(() => phone.services.appState.set(true));
+
+  expect(selectPanels(phone.state())).toHaveLength(1);
+});
+
+test('a catalog that Android could not read back is not stored', async () => {
+  const phone = await startPhone({ scanned: true });
+  const readings = Object.fromEntries(
+    Array.from({ length: 45_000 }, (_, index) => [
+      `battery/1/Voltages/Cell${index}`,
+      { sources: ['broker'] },
+    ]),
+  );
+
+  await phone.dispatch(
+    catalogScanned({
+      installationId: phone.state().connection.activeId,
+      catalog: { ...EMPTY_CATALOG, readings },
+    }),
+  );
+
+  expect(Object.keys(phone.services.storage.entries())).not.toContain(
+    keyOf(phone, 'catalogs'),
+  );
 });
 
 describe('a write that fails', () => {

@@ -17,13 +17,14 @@ import { settings } from '../slices/settings';
  *   cannot read back a record of over 2 MB.
  * - `essential`: the app does not open without it. It runs without the others,
  *   and leaves their unread records alone.
+ * - `maxLength`: a longer record is not stored. A scan makes a catalog anew.
  */
 export const STORED_SLICES = [
   { slice: connection, essential: true },
   { slice: settings, essential: true },
   { slice: entitlement, essential: true },
   { slice: dashboards, essential: true, perInstallation: true },
-  { slice: catalogs, perInstallation: true },
+  { slice: catalogs, perInstallation: true, maxLength: 1_900_000 },
   { slice: lastValues, perInstallation: true },
   { slice: levels, perInstallation: true },
   { slice: alerts, perInstallation: true },

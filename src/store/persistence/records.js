@@ -3,6 +3,8 @@ import { STORED_SLICES } from './layout';
 
 const PREFIX = 'driftwatt';
 
+const layoutOf = name => STORED_SLICES.find(({ slice }) => slice.name === name);
+
 /**
  * The stored slices as records in AsyncStorage, under `driftwatt/<slice>` or
  * `driftwatt/<slice>/<installation>`.
@@ -22,7 +24,7 @@ export function createRecords(storage) {
 
   async function readInto(state, key) {
     const [prefix, name, installationId] = key.split('/');
-    const stored = STORED_SLICES.find(({ slice }) => slice.name === name);
+    const stored = layoutOf(name);
     if (prefix !== PREFIX || !stored) {
       return;
     }
@@ -58,10 +60,17 @@ export function createRecords(storage) {
     if (data === undefined) {
       await storage.removeItem(key);
       saved.delete(key);
-    } else {
-      await storage.setItem(key, encodeRecord(data));
-      saved.set(key, data);
+      return;
     }
+    const [, name] = key.split('/');
+    const { maxLength = Infinity } = layoutOf(name);
+    const text = encodeRecord(data);
+    if (text.length > maxLength) {
+      await storage.removeItem(key);
+    } else {
+      await storage.setItem(key, text);
+    }
+    saved.set(key, data);
   }
 
   async function clear() {
