@@ -24,6 +24,10 @@
       #root {
         display: flex;
       }
+      /* A phone draws no ring around the field that has the caret. */
+      input[role='searchbox'] {
+        outline: none;
+      }
       /* Below the header's buttons, and above the floating add button. */
       #toast {
         position: fixed;

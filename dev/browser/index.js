@@ -24,10 +24,14 @@ async function start() {
   // Skia reads global.CanvasKit as it is imported, so the app loads only now.
   const App = require('../../App').default;
   const { createRuntime } = require('../../src/store/runtime');
+  const services = createBrowserServices({
+    ...addresses,
+    asReleased: query.has('asReleased'),
+  });
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, {
     rootTag: document.getElementById('root'),
-    initialProps: { runtime: createRuntime(createBrowserServices(addresses)) },
+    initialProps: { runtime: createRuntime(services) },
   });
 }
 

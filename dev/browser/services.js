@@ -19,8 +19,13 @@ function followVisibility(appState) {
   document.addEventListener('visibilitychange', update);
 }
 
-/** The real portal and broker clients, and stand-ins that follow the browser. */
-export function createBrowserServices({ portalUrl, brokerUrl }) {
+const NO_SOURCES = { weather: null, radar: null, MapView: null };
+
+/**
+ * The real portal and broker clients, and stand-ins that follow the browser.
+ * `asReleased` leaves out weather, radar and map, as on Android without a map key.
+ */
+export function createBrowserServices({ portalUrl, brokerUrl, asReleased }) {
   const standIns = createStandIns({ openMap: openStoredMap });
   followConnection(standIns.network);
   followVisibility(standIns.appState);
@@ -34,6 +39,7 @@ export function createBrowserServices({ portalUrl, brokerUrl }) {
     broker: createBroker({ url: brokerUrl }),
     radar: createFakeRadar(),
     MapView: FakeMap,
+    ...(asReleased && NO_SOURCES),
     clipboard: { read: () => navigator.clipboard.readText() },
     sharing: {
       // Desktop Chromium has no share sheet, so this is the sheet's "Copy".
