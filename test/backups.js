@@ -33,13 +33,14 @@ export function backUp(dashboard, { siteId, catalog }) {
 export function planOn(
   { siteId, catalog },
   text,
-  { unlimited = true, choices = [] } = {},
+  { unlimited = true, choices = [], values = {} } = {},
 ) {
   const backup = readBackup(text);
   const { links } = matchDevices(backup, { siteId, devices: catalog.devices });
   return planRestore(backup, choices.reduce(changeLink, links), {
     siteId,
     catalog,
+    values,
     unlimited,
   });
 }

@@ -10,10 +10,10 @@ import { useAlertPermission } from './useAlertPermission';
 import { useServices } from './useRuntime';
 
 /**
- * What `restore()` would do with a backup on the active installation, which
- * must have been scanned. `link({deviceId, targetId})` changes a device's link.
+ * What `restore()` would do with a backup on the active installation, whose
+ * scan gave `values`. `link({deviceId, targetId})` changes a device's link.
  */
-export function useRestorePlan(backup) {
+export function useRestorePlan(backup, values) {
   const dispatch = useDispatch();
   const { haptics } = useServices();
   const alertPermission = useAlertPermission();
@@ -28,8 +28,8 @@ export function useRestorePlan(backup) {
   );
   const [links, setLinks] = useState(match.links);
   const plan = useMemo(
-    () => planRestore(backup, links, { siteId, catalog, unlimited }),
-    [backup, links, siteId, catalog, unlimited],
+    () => planRestore(backup, links, { siteId, catalog, values, unlimited }),
+    [backup, links, siteId, catalog, values, unlimited],
   );
 
   function restore() {

@@ -155,3 +155,12 @@ test('a share sheet that fails to open says so', async () => {
 
   expect(screen.getByText(/share sheet did not open/)).toBeOnTheScreen();
 });
+
+test('the review warns of limits that make a panel critical here', async () => {
+  const water = { label: 'Water', readingId: 'tank/20/Level', critLow: 90 };
+  const phone = await openBackup();
+
+  await paste(phone, backUp(aDashboard({ Tanks: [water] }), VAN_SITE));
+
+  expect(screen.getByText('Starts 1 panel as Critical')).toBeOnTheScreen();
+});

@@ -86,3 +86,20 @@ test('the description says which panels come without their limits', () => {
     panelNames: 'Anchor',
   });
 });
+
+test.each([
+  [13.3, []],
+  [53.6, ['Voltage']],
+])(
+  'with 12 V limits and %d V here, critical panels are %j',
+  (volts, labels) => {
+    const readingId = 'battery/256/Dc/0/Voltage';
+    const site = aSite(1, { [readingId]: {} });
+    const panel = { label: 'Voltage', readingId, unit: 'V', critHigh: 15 };
+    const text = backUp(aDashboard({ Battery: [panel] }), site);
+
+    const { critical } = planOn(site, text, { values: { [readingId]: volts } });
+
+    expect(labelsOf(critical)).toEqual(labels);
+  },
+);

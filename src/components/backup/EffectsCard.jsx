@@ -8,6 +8,7 @@ import MutedText from '../common/MutedText';
 const LOOKS = {
   adds: { icon: 'check-circle', ink: 'good' },
   replaces: { icon: 'alert', ink: 'warning' },
+  startsCritical: { icon: 'alert-octagon', ink: 'critical' },
   turnsToValues: { icon: 'gauge', ink: 'secondary' },
   leavesUnavailable: { icon: 'link-variant-off', ink: 'outOfDate' },
   dropsLimits: { icon: 'map-marker-off-outline', ink: 'secondary' },

@@ -4,7 +4,7 @@ import OptionRow from '../arrange/OptionRow';
 import OptionSheet from '../arrange/OptionSheet';
 import Card from '../common/Card';
 import MutedText from '../common/MutedText';
-import LinkRow from './LinkRow';
+import DeviceLink from './DeviceLink';
 
 /** The device links that the owner confirms or changes before a restore. */
 export default function LinksCard({ toConfirm, links, namesHere, onLink }) {
@@ -37,7 +37,7 @@ export default function LinksCard({ toConfirm, links, namesHere, onLink }) {
         check them where a voltage or a size differs.
       </MutedText>
       {toConfirm.map(({ device, candidates }) => (
-        <LinkRow
+        <DeviceLink
           key={device.id}
           icon={deviceType(device.service).icon}
           name={names[device.id]}

@@ -7,7 +7,7 @@ import EffectsCard from './EffectsCard';
 import LinksCard from './LinksCard';
 
 /** What a backup will do on the scanned installation, and the button that does it. */
-export default function RestorePlan({ backup, onRestored }) {
+export default function RestorePlan({ backup, values, onRestored }) {
   const {
     plan,
     replaced,
@@ -17,7 +17,7 @@ export default function RestorePlan({ backup, onRestored }) {
     namesHere,
     link,
     restore,
-  } = useRestorePlan(backup);
+  } = useRestorePlan(backup, values);
   const origin = isFromHere ? 'this installation' : 'another installation';
   const day = DateTime.fromMillis(backup.savedAt).toLocaleString(
     DateTime.DATE_MED,

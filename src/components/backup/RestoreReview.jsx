@@ -15,7 +15,13 @@ export default function RestoreReview({ backup, onRestored, onReconnect }) {
   const isRejected = useSelector(selectIsRejected);
 
   if (scan.isSuccess && !scan.isFetching) {
-    return <RestorePlan backup={backup} onRestored={onRestored} />;
+    return (
+      <RestorePlan
+        backup={backup}
+        values={scan.data.values}
+        onRestored={onRestored}
+      />
+    );
   }
   if (isRejected) {
     return (
@@ -27,8 +33,8 @@ export default function RestoreReview({ backup, onRestored, onReconnect }) {
   if (scan.isError && !scan.isFetching) {
     return (
       <EmptyState
-        icon="cloud-alert-outline"
-        title="The scan failed"
+        icon="cloud-off-outline"
+        title="The scan did not finish"
         message={`${scan.error.message}. ${WHY}`}
       >
         <ActionButton onPress={() => scan.refetch()}>Try again</ActionButton>
@@ -37,7 +43,7 @@ export default function RestoreReview({ backup, onRestored, onReconnect }) {
   }
   return (
     <>
-      <MutedText>Looking at this installation’s devices…</MutedText>
+      <MutedText>Finding your devices…</MutedText>
       <Placeholder rows={3} height={88} label="Scanning" />
     </>
   );

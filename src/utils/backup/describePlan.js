@@ -13,7 +13,8 @@ export function describeSize({ panels, sections }) {
  * `replaced` is the dashboard that is there now.
  */
 export function describePlan(plan, replaced) {
-  const { dashboard, turnedToValues, unavailable, withoutLimits } = plan;
+  const { dashboard, turnedToValues, unavailable, withoutLimits, critical } =
+    plan;
   const alerting = dashboard.panels.filter(panel => panel.alertEnabled);
 
   return [
@@ -29,6 +30,13 @@ export function describePlan(plan, replaced) {
       effect: 'replaces',
       title: `Replaces your ${describeSize(replaced)}`,
       detail: 'To keep a copy, cancel and share a backup first.',
+    },
+    critical.length > 0 && {
+      effect: 'startsCritical',
+      title: `Starts ${countOf(critical.length, 'panel')} as Critical`,
+      detail:
+        'Limits come across as they are. Check that they suit this installation.',
+      panelNames: namePanels(critical),
     },
     turnedToValues.length > 0 && {
       effect: 'turnsToValues',

@@ -1,15 +1,21 @@
 import { v4 as uuid } from 'uuid';
 import { isAbsent } from '../catalog';
+import { describeReading } from '../describeReading';
 import { fitGaugeLimit } from '../gaugeLimit';
 import { splitReadingId } from '../readingId';
+import { panelLevel } from '../thresholds';
 import { hasPrivateLimits } from './panelRows';
 
 /**
  * What restoring a backup with these `links` would give on a scanned
  * installation: the `dashboard`, and which of its panels are `turnedToValues`,
- * `unavailable` or `withoutLimits`.
+ * `unavailable`, `withoutLimits`, or `critical` at the scan's `values`.
  */
-export function planRestore(backup, links, { siteId, catalog, unlimited }) {
+export function planRestore(
+  backup,
+  links,
+  { siteId, catalog, values, unlimited },
+) {
   // On its own installation, a device that is unplugged now may come back.
   const mayReturn = id => backup.siteId === siteId && !catalog.devices[id];
   const idHere = ({ id, service }, index) =>
@@ -32,7 +38,17 @@ export function planRestore(backup, links, { siteId, catalog, unlimited }) {
     ),
     unavailable: panels.filter(panel => isAbsent(catalog, panel.readingId)),
     withoutLimits: panels.filter(hasPrivateLimits),
+    critical: panels.filter(panel => isCritical(panel, catalog, values)),
   };
+}
+
+function isCritical(panel, catalog, values) {
+  const { readingId } = panel;
+  const info = describeReading(
+    readingId,
+    catalog.readings[readingId]?.attribute,
+  );
+  return panelLevel(panel, info, values[readingId]) === 'critical';
 }
 
 /** With ids of its own, so that it inherits no alert state from what it replaces. */

@@ -8,7 +8,7 @@ import Tappable from '../common/Tappable';
  * A backup's device, and the one here that it is linked to. Without `onPress`
  * there is nothing here to choose from.
  */
-export default function LinkRow({ icon, name, targetName, onPress }) {
+export default function DeviceLink({ icon, name, targetName, onPress }) {
   const { colors } = useTheme();
   const color = targetName ? colors.good : colors.onSurfaceVariant;
   const noTarget = onPress ? 'Not linked' : 'Nothing like it here';
