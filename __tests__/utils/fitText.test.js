@@ -61,7 +61,9 @@ test('above the smallest size, any text keeps its words and stays in its box', (
 });
 
 describe.each([1, 2])('at half of a 320 pt phone and text scale %d', scale => {
-  const { inner, largeNumber, textScale } = panelSizes(138, scale);
+  const { inner, largeNumber, textScale } = panelSizes(138, {
+    fontScale: scale,
+  });
   const labelSize = 13 * textScale;
 
   test.each(['4 d 6 h', '-12345', '52.37796°', 'External control'])(

@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE, SECOND } from '../../src/config/constants';
-import { formatAge } from '../../src/utils/formatTime';
+import { formatAge, formatValueAge } from '../../src/utils/formatTime';
 
 test.each([
   [59 * SECOND, 'just now'],
@@ -10,4 +10,8 @@ test.each([
   [-HOUR, 'some time ago'],
 ])('an age of %d ms is "%s"', (age, words) => {
   expect(formatAge(0, age)).toBe(words);
+});
+
+test('a value that is not live is never from "just now"', () => {
+  expect(formatValueAge(0, SECOND)).toBe('<1 min ago');
 });

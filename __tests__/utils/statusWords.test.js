@@ -8,6 +8,7 @@ test.each([
   ['polling', 'Updated 4 min ago', NOW - 4 * MINUTE],
   ['stale', 'Last heard 3 days ago', NOW - 3 * DAY],
   ['connecting', 'Last heard 4 min ago', NOW - 4 * MINUTE],
+  ['offline', 'Last heard <1 min ago', NOW],
   ['offline', 'No data yet', null],
 ])('the last update while %s can read "%s"', (status, text, measuredAt) => {
   expect(lastUpdateText(status, measuredAt, NOW)).toBe(text);

@@ -1,15 +1,20 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { SECOND } from '../config/constants';
+import { selectIsRejected } from '../store/slices/connection';
 import { isWorse } from '../utils/thresholds';
 import { useRuntime } from './useRuntime';
 
 const SHOWN_FOR = 8 * SECOND;
 
-/** The notice of the worst alert that fired in the open app a moment ago, else null. */
+/**
+ * The notice of the worst alert that fired in the open app a moment ago, else
+ * null. A rejected token has a banner of its own.
+ */
 export function useFreshAlert() {
   const { notifier } = useRuntime();
   const isActive = useSelector(state => state.session.isActive);
+  const isRejected = useSelector(selectIsRejected);
   const [notice, setNotice] = useState(null);
 
   useEffect(() => {
@@ -28,5 +33,5 @@ export function useFreshAlert() {
     }
   }, [notice]);
 
-  return { notice, dismiss: () => setNotice(null) };
+  return { notice: isRejected ? null : notice, dismiss: () => setNotice(null) };
 }

@@ -1,5 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { credentialsSchema } from '../utils/credentials';
 import { useRuntime } from './useRuntime';
@@ -15,6 +16,8 @@ export function useSignIn() {
     });
 
   async function signIn(credentials) {
+    // On a small phone it would cover the portal's answer.
+    Keyboard.dismiss();
     try {
       await account.signIn(credentials);
     } catch (error) {

@@ -1,5 +1,5 @@
 import { DAY } from '../config/constants';
-import { formatAge, formatClock } from './formatTime';
+import { formatValueAge, formatClock } from './formatTime';
 import { valueLabel } from './formatValue';
 
 const LIMITS_HIGH_TO_LOW = [
@@ -38,6 +38,7 @@ export function updateWords({ presence, measuredAt }, now) {
   if (!measuredAt) {
     return presence === 'current' ? 'Updated just now' : null;
   }
-  const age = `Updated ${formatAge(measuredAt, now)}`;
+  const verb = presence === 'current' ? 'Updated' : 'Last heard';
+  const age = `${verb} ${formatValueAge(measuredAt, now)}`;
   return now - measuredAt < DAY ? `${age}, ${formatClock(measuredAt)}` : age;
 }

@@ -1,4 +1,5 @@
 import { valueLabel } from './formatValue';
+import { THRESHOLD_FIELDS } from './thresholds';
 
 /** The word and icon of each look, and its colours by their names in the theme. */
 export const LOOKS = {
@@ -26,6 +27,12 @@ export const LOOKS = {
     ink: 'onSurfaceVariant',
     ground: 'surface',
   },
+  upToDate: {
+    word: 'Up to date',
+    icon: 'access-point',
+    ink: 'onSurfaceVariant',
+    ground: 'surface',
+  },
   outOfDate: greyed('Out of date', 'clock-alert-outline'),
   waiting: greyed('Waiting', 'timer-sand'),
   unavailable: greyed('Unavailable', 'link-variant-off'),
@@ -38,6 +45,23 @@ function greyed(word, icon) {
 /** The key in `LOOKS` for a reading. Only a current value shows its level. */
 export function lookOf({ presence, level }) {
   return presence === 'current' ? (level ?? 'noValue') : presence;
+}
+
+const hasLimits = panel =>
+  panel.alertStates?.length > 0 ||
+  THRESHOLD_FIELDS.some(field => Number.isFinite(panel[field]));
+
+/**
+ * The key in `LOOKS` for the badge under a panel's value. Only a value that is
+ * held to limits is called normal. Without limits a live value is up to date,
+ * and a polled one has its age and no badge.
+ */
+export function badgeOf(panel, condition) {
+  const look = lookOf(condition);
+  if (look !== 'normal' || hasLimits(panel)) {
+    return look;
+  }
+  return condition.measuredAt ? null : 'upToDate';
 }
 
 /** Whether nobody vouches for the value, so that it is drawn without colour. */

@@ -1,4 +1,4 @@
-import { formatAge } from './formatTime';
+import { formatValueAge } from './formatTime';
 
 /** What the status pill says, with its colour's name in the theme. */
 export const STATUSES = {
@@ -18,7 +18,7 @@ export function lastUpdateText(status, measuredAt, now) {
     return 'No data yet';
   }
   const verb = status === 'polling' ? 'Updated' : 'Last heard';
-  return `${verb} ${formatAge(measuredAt, now)}`;
+  return `${verb} ${formatValueAge(measuredAt, now)}`;
 }
 
 const GREY = 'Grey values are the last ones known, and may have changed.';

@@ -108,8 +108,19 @@ test.each([
 test('a value that is held to no limit is not called normal', async () => {
   await showPanel(aPanel());
 
-  expect(screen.getByText('82 %')).toBeOnTheScreen();
+  expect(screen.getByText('Up to date')).toBeOnTheScreen();
   expect(screen.queryByText('Normal')).toBeNull();
+});
+
+test('a polled value shows its age, and is not called up to date', async () => {
+  const { portal } = await showPanel(aPanel());
+
+  await happen(() => portal.blockBroker());
+  await pass(20 * MINUTE);
+
+  expect(panel()).toHaveAccessibleName('House charge, 82 %');
+  expect(screen.getByText(/min ago$/)).toBeOnTheScreen();
+  expect(screen.queryByText('Up to date')).toBeNull();
 });
 
 test('a gauge shows the ends of its range', async () => {

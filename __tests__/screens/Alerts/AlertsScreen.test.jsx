@@ -88,6 +88,17 @@ describe('the bar in the open app', () => {
     expect(heading('House charge')).toBeOnTheScreen();
   });
 
+  test('leaves a rejected token to its banner', async () => {
+    const { portal } = await openApp({ panels: [CHARGE] });
+
+    portal.rejectTokens();
+    await happen(() => portal.dropSockets());
+    await pass(3 * SECOND);
+
+    expect(screen.getByText(/access token was rejected/)).toBeOnTheScreen();
+    expect(screen.queryByTestId('fresh-alert')).toBeNull();
+  });
+
   test('goes by itself', async () => {
     await openWithWarning();
 
@@ -256,7 +267,7 @@ describe('refused notifications', () => {
   test('lead to system settings', async () => {
     const phone = await openAndRefuse();
 
-    await tap('Open settings');
+    await tap('Open system settings');
 
     expect(phone.services.permissions.settingsOpened).toBe(1);
   });

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  Dimensions,
+} from 'react-native';
 import { LOGINS } from '../../../dev/logins';
 import { connect, openApp, tap, type } from '../../../test/openApp';
+import { happen } from '../../../test/phone';
 
 const openConnect = () => openApp({ login: null });
 
@@ -78,4 +84,46 @@ test('the guide to making a token has six steps', async () => {
   await tap('How to create a token');
 
   expect(screen.getAllByText(/^\d\.$/)).toHaveLength(6);
+});
+
+test('the token is masked until the owner asks to see it', async () => {
+  await openConnect();
+  const token = () => screen.getByLabelText('Access token');
+  expect(token()).toHaveProp('secureTextEntry', true);
+
+  await tap('Show token');
+
+  expect(token()).toHaveProp('secureTextEntry', false);
+});
+
+test('VoiceOver hears why a sign-in failed', async () => {
+  const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
+  await openConnect();
+  announce.mockClear();
+
+  await connect({ ...LOGINS.one, token: 'wrong' });
+
+  expect(announce).toHaveBeenCalledWith('Token or e-mail rejected', {
+    queue: true,
+  });
+});
+
+describe('with the keyboard open', () => {
+  const endCoordinates = { screenY: 500, height: 344 };
+  const moveKeyboard = event =>
+    happen(() => DeviceEventEmitter.emit(event, { endCoordinates }));
+
+  afterEach(() => moveKeyboard('keyboardDidHide'));
+
+  test('the hero gives its room to the form', async () => {
+    Dimensions.set({
+      window: { width: 320, height: 568, scale: 2, fontScale: 1 },
+    });
+    await openConnect();
+    const tagline = screen.getByText('Know if it lasts the night');
+
+    await moveKeyboard('keyboardDidShow');
+
+    expect(tagline).not.toBeOnTheScreen();
+  });
 });

@@ -33,6 +33,17 @@ describe('a panel', () => {
     expect(routeOf('PanelDetail').params).toEqual({ panelId: charge.id });
   });
 
+  test('takes the whole row when it has no neighbour', async () => {
+    const gas = aPanel({ readingId: 'tank/22/Level', label: 'Gas' });
+
+    await openApp({ panels: [...panels, gas] });
+
+    const [first, , third] = screen
+      .getAllByTestId('panel')
+      .map(({ props }) => StyleSheet.flatten(props.style).width);
+    expect(third).toBeGreaterThan(2 * first);
+  });
+
   test('enters edit mode with a haptic on a long press', async () => {
     const { services } = await openApp({ panels });
     services.haptics.played.length = 0;

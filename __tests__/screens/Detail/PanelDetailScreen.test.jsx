@@ -39,7 +39,13 @@ describe('the panel', () => {
     portal.silenceGateway(VAN.siteId);
     await pass(10.5 * MINUTE);
 
-    expect(valueCard()).toHaveTextContent(/Out of dateUpdated 10 min ago/);
+    expect(valueCard()).toHaveTextContent(/Out of dateLast heard 10 min ago/);
+  });
+
+  test('a value that is held to no limit is not called normal', async () => {
+    await openDetail();
+
+    expect(valueCard()).toHaveTextContent(/Up to date/);
   });
 
   test('its limits are spelled out', async () => {

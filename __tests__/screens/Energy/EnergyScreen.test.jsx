@@ -80,7 +80,9 @@ describe('Now', () => {
 
     await happen(() => portal.blockBroker());
 
-    expect(screen.getByLabelText('AC loads, 45 W, just now')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('AC loads, 45 W, <1 min ago'),
+    ).toBeOnTheScreen();
   });
 
   test.each([

@@ -40,3 +40,12 @@ test('tapping a row opens that installation’s dashboard', async () => {
   expect(screen.getByText('No panels yet')).toBeOnTheScreen();
   expect(screen.getByText(BOAT.name)).toBeOnTheScreen();
 });
+
+test('clearing the search brings every installation back', async () => {
+  await openApp({ login: LOGINS.several });
+  await type('Search installations', 'van');
+
+  await tap('Clear search');
+
+  expect(screen.getByText(BOAT.name)).toBeOnTheScreen();
+});

@@ -17,6 +17,8 @@ export default function AlarmCard({ alarm, now, otherCount = 0, leadsOn }) {
     detail,
     `first seen ${formatAge(changedAt, now)}`,
   ];
+  // As a banner it must leave room for the panels.
+  const maxScale = leadsOn ? 1.4 : undefined;
 
   return (
     <View style={[styles.card, { backgroundColor: colors[ground] }]}>
@@ -24,11 +26,14 @@ export default function AlarmCard({ alarm, now, otherCount = 0, leadsOn }) {
       <View style={styles.words}>
         <Text
           variant="titleSmall"
+          maxFontSizeMultiplier={maxScale}
           style={[styles.title, { color: colors[ink] }]}
         >
           {otherCount > 0 ? `${title}, and ${otherCount} more` : title}
         </Text>
-        <Text variant="bodySmall">{facts.filter(Boolean).join(' · ')}</Text>
+        <Text variant="bodySmall" maxFontSizeMultiplier={maxScale}>
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
       </View>
       {leadsOn && <Glyph name="chevron-right" size={24} color={colors[ink]} />}
     </View>

@@ -18,7 +18,7 @@ export default function AlertsSummary({ now, onReconnect }) {
         <AlarmCard key={alarm.key} alarm={alarm} now={now} />
       ))}
       {coverage.isRejected && (
-        <Notice tone="critical" action="Connect again" onAction={onReconnect}>
+        <Notice tone="critical" action="Reconnect" onAction={onReconnect}>
           Alerts need a new access token.
         </Notice>
       )}

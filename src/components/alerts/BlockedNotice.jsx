@@ -5,7 +5,11 @@ import Notice from '../common/Notice';
 export default function BlockedNotice() {
   const { isBlocked, openSettings } = useAlertPermission();
   return isBlocked ? (
-    <Notice tone="warning" action="Open settings" onAction={openSettings}>
+    <Notice
+      tone="warning"
+      action="Open system settings"
+      onAction={openSettings}
+    >
       Notifications are blocked on this phone. Alerts are still logged.
     </Notice>
   ) : null;

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
+import { countOf } from '../../utils/countOf';
 import { formatAge } from '../../utils/formatTime';
 import Card from '../common/Card';
 import Glyph from '../common/Glyph';
@@ -15,8 +16,8 @@ export default function CoverageCard({ coverage, now }) {
       <Fact icon="clock-outline">{checkWords(coverage, now)}</Fact>
       {feedOnlyCount > 0 && (
         <Fact icon="eye-off-outline">
-          The portal does not log {countPanels(feedOnlyCount)}, which background
-          checks therefore miss.
+          The portal does not log {countOf(feedOnlyCount, 'panel')}, which
+          background checks therefore miss.
         </Fact>
       )}
       <AlertLimitsNote />
@@ -36,8 +37,6 @@ function Fact({ icon, children }) {
   );
 }
 
-const countPanels = count => (count === 1 ? '1 panel' : `${count} panels`);
-
 function watchedWords({ isRejected, panelCount, hasOtherInstallations }) {
   if (isRejected) {
     return 'The portal no longer accepts your token.';
@@ -45,7 +44,7 @@ function watchedWords({ isRejected, panelCount, hasOtherInstallations }) {
   const watched =
     panelCount === 0
       ? 'Its own alarms. No panel has its alert on.'
-      : `Its own alarms and ${countPanels(panelCount)}.`;
+      : `Its own alarms and ${countOf(panelCount, 'panel')}.`;
   return hasOtherInstallations
     ? `${watched} Your other installations are not watched.`
     : watched;

@@ -2,16 +2,21 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GAP, GUTTER, TOUCH_TARGET } from '../../config/layout';
+import { GUTTER, TOUCH_TARGET } from '../../config/layout';
 import { useFreshAlert } from '../../hooks/useFreshAlert';
+import { useHeroInset } from '../../hooks/useHeroInset';
 import Glyph from '../common/Glyph';
 import Tappable from '../common/Tappable';
 import { STATE_LOOKS } from './stateLooks';
 
+// The bar takes its room from the screen. A tap shows the alert at full size.
+const MAX_TEXT_SCALE = 1.2;
+
 /** An alert that has just fired. It stands below the screen, so it covers no button. */
 export default function FreshAlertBar({ onOpen }) {
   const { colors } = useTheme();
-  const { bottom, left, right } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
+  const inset = useHeroInset();
   const { notice, dismiss } = useFreshAlert();
 
   useEffect(() => {
@@ -26,11 +31,7 @@ export default function FreshAlertBar({ onOpen }) {
     return null;
   }
   const { icon, ink, ground } = STATE_LOOKS[notice.level];
-  const clear = {
-    paddingBottom: bottom,
-    paddingLeft: left,
-    paddingRight: right,
-  };
+  const clear = { paddingBottom: bottom, paddingHorizontal: inset };
   const tint = { backgroundColor: colors[ground], borderColor: colors[ink] };
 
   function open() {
@@ -46,7 +47,7 @@ export default function FreshAlertBar({ onOpen }) {
           <Text
             variant="titleSmall"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
             style={styles.title}
           >
             {notice.title}
@@ -54,7 +55,7 @@ export default function FreshAlertBar({ onOpen }) {
           <Text
             variant="bodyMedium"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
           >
             {notice.body}
           </Text>
@@ -73,15 +74,15 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: GAP,
+    paddingVertical: 8,
     paddingLeft: GUTTER,
-    gap: GAP,
+    gap: 10,
   },
   words: { flex: 1 },
   title: { fontWeight: '700' },
   dismiss: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: TOUCH_TARGET + 8,
+    width: TOUCH_TARGET + 4,
   },
 });

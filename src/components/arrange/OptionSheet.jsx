@@ -1,8 +1,9 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { Modal, Portal, Text, useTheme } from 'react-native-paper';
+import { Divider, Modal, Portal, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '../../config/layout';
 import ActionButton from '../common/ActionButton';
+import Title from '../common/Title';
 
 /** Options at the foot of the screen, under the thumb. Render it while it is open. */
 export default function OptionSheet({ title, onCancel, children }) {
@@ -18,15 +19,14 @@ export default function OptionSheet({ title, onCancel, children }) {
         style={styles.atFoot}
         contentContainerStyle={[styles.sheet, ground]}
       >
-        <ScrollView contentContainerStyle={styles.content}>
-          <Text role="heading" variant="titleLarge" maxFontSizeMultiplier={1.5}>
-            {title}
-          </Text>
+        <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
+          <Title>{title}</Title>
           {children}
-          <ActionButton mode="text" onPress={onCancel}>
-            Cancel
-          </ActionButton>
         </ScrollView>
+        <Divider />
+        <ActionButton mode="text" onPress={onCancel} style={styles.cancel}>
+          Cancel
+        </ActionButton>
       </Modal>
     </Portal>
   );
@@ -43,5 +43,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 30,
     paddingTop: 24,
   },
-  content: { paddingHorizontal: GUTTER + 4, paddingBottom: 8, gap: 8 },
+  content: { paddingHorizontal: GUTTER + 4, paddingBottom: GUTTER, gap: 8 },
+  cancel: { marginHorizontal: GUTTER + 4, marginVertical: 8 },
 });

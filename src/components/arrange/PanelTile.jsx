@@ -10,7 +10,7 @@ import { stepActions } from './stepActions';
 const BORDER = 2;
 const INSET = 10;
 const LINE_HEIGHT = 20;
-const MAX_FONT_SCALE = 1.6;
+const MAX_FONT_SCALE = 1.3;
 
 /** Every tile has one height, so the edit mode is laid out without measuring. */
 export function tileSizeAt(fontScale) {

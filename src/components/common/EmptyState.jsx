@@ -1,25 +1,28 @@
-import { StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { GAP } from '../../config/layout';
 import Glyph from './Glyph';
+import MutedText from './MutedText';
+import Title from './Title';
+
+// On a shorter screen the icon would push what to do next out of sight.
+const HEIGHT_FOR_ICON = 400;
 
 /** Says why there is nothing to show. Its children are what to do next. */
 export default function EmptyState({ icon, title, message, children }) {
   const { colors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoom = height / fontScale >= HEIGHT_FOR_ICON;
+
   return (
     <View style={styles.block}>
-      <View style={[styles.disc, { backgroundColor: colors.surface }]}>
-        <Glyph name={icon} size={40} color={colors.secondary} />
-      </View>
-      <Text role="heading" variant="titleLarge" style={styles.title}>
-        {title}
-      </Text>
-      <Text
-        variant="bodyMedium"
-        style={[styles.message, { color: colors.onSurfaceVariant }]}
-      >
-        {message}
-      </Text>
+      {hasRoom && (
+        <View style={[styles.disc, { backgroundColor: colors.surface }]}>
+          <Glyph name={icon} size={40} color={colors.secondary} />
+        </View>
+      )}
+      <Title style={styles.words}>{title}</Title>
+      <MutedText style={styles.words}>{message}</MutedText>
       <View style={styles.actions}>{children}</View>
     </View>
   );
@@ -31,7 +34,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: 340,
-    paddingVertical: 32,
+    paddingVertical: 16,
     gap: GAP,
   },
   disc: {
@@ -39,9 +42,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: 84,
     height: 84,
+    marginTop: 16,
     borderRadius: 42,
   },
-  title: { fontWeight: '700', textAlign: 'center' },
-  message: { textAlign: 'center' },
+  words: { textAlign: 'center' },
   actions: { alignSelf: 'stretch', marginTop: 8, gap: GAP },
 });

@@ -1,6 +1,13 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { HelperText, TextInput } from 'react-native-paper';
+import { StyleSheet, TextInput as NativeInput, View } from 'react-native';
+import { HelperText, TextInput, useTheme } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+
+// Paper cuts the top off a floating label that grows more. What is typed has room.
+const MAX_LABEL_SCALE = 1.25;
+const renderInput = props => (
+  <NativeInput {...props} maxFontSizeMultiplier={1.75} />
+);
 
 /** An outlined input bound to a form, with its error or `help` below it. */
 export default function FormField({
@@ -11,8 +18,10 @@ export default function FormField({
   style,
   ...props
 }) {
+  const { dark } = useTheme();
   const { field, fieldState } = useController({ control, name });
   const error = fieldState.error?.message;
+  useAnnouncement(error);
 
   return (
     <View style={style}>
@@ -26,6 +35,9 @@ export default function FormField({
         onChangeText={field.onChange}
         onBlur={field.onBlur}
         error={Boolean(error)}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        render={renderInput}
         outlineStyle={styles.outline}
         {...props}
       />

@@ -1,6 +1,8 @@
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { CARD_RADIUS, GAP } from '../../config/layout';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import ActionButton from './ActionButton';
 import Glyph from './Glyph';
 
@@ -19,6 +21,7 @@ const TONES = {
 export default function Notice({ tone = 'info', action, onAction, children }) {
   const { colors } = useTheme();
   const { icon, ink, ground } = TONES[tone];
+  useAnnouncement(Children.toArray(children).join(''));
 
   return (
     <View

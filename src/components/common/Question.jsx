@@ -1,6 +1,6 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import { Dialog, Portal, Text, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 import ActionButton from './ActionButton';
+import Popup from './Popup';
 
 /**
  * Asks before something is done. Render it while the question is open.
@@ -15,39 +15,22 @@ export default function Question({
 }) {
   const { colors } = useTheme();
   return (
-    <Portal>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
-          <Text role="heading" variant="titleLarge">
-            {title}
-          </Text>
-          {message ? <Text variant="bodyMedium">{message}</Text> : null}
-          {answers.map(({ label, onPress, destructive }, index) => (
-            <ActionButton
-              key={index}
-              mode="contained-tonal"
-              buttonColor={destructive ? colors.criticalSurface : undefined}
-              textColor={destructive ? colors.critical : undefined}
-              onPress={onPress}
-            >
-              {label}
-            </ActionButton>
-          ))}
-          <ActionButton mode="text" onPress={onCancel}>
-            {cancelLabel}
-          </ActionButton>
-        </ScrollView>
-      </Dialog>
-    </Portal>
+    <Popup title={title} onDismiss={onCancel}>
+      {message ? <Text variant="bodyMedium">{message}</Text> : null}
+      {answers.map(({ label, onPress, destructive }, index) => (
+        <ActionButton
+          key={index}
+          mode="contained-tonal"
+          buttonColor={destructive ? colors.criticalSurface : undefined}
+          textColor={destructive ? colors.critical : undefined}
+          onPress={onPress}
+        >
+          {label}
+        </ActionButton>
+      ))}
+      <ActionButton mode="text" onPress={onCancel}>
+        {cancelLabel}
+      </ActionButton>
+    </Popup>
   );
 }
-
-const styles = StyleSheet.create({
-  dialog: {
-    alignSelf: 'center',
-    width: '88%',
-    maxWidth: 420,
-    maxHeight: '90%',
-  },
-  content: { paddingHorizontal: 24, paddingBottom: 12, gap: 12 },
-});

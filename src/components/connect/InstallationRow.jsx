@@ -4,6 +4,8 @@ import { GAP } from '../../config/layout';
 import { formatAge } from '../../utils/formatTime';
 import Card from '../common/Card';
 import Glyph from '../common/Glyph';
+import IconTile from '../common/IconTile';
+import MutedText from '../common/MutedText';
 import Tappable from '../common/Tappable';
 
 export default function InstallationRow({
@@ -14,18 +16,17 @@ export default function InstallationRow({
 }) {
   const { colors } = useTheme();
   const { name, lastSeen } = installation;
+  const seen = lastSeen
+    ? `Last seen ${formatAge(lastSeen, now)}`
+    : 'Not seen yet';
 
   return (
-    <Tappable aria-selected={isActive} onPress={onPress} style={styles.row}>
+    <Tappable onPress={onPress} style={styles.row}>
       <Card style={styles.card}>
-        <Glyph name="home-battery-outline" size={28} color={colors.secondary} />
+        <IconTile name="home-battery-outline" />
         <View style={styles.words}>
           <Text variant="titleMedium">{name}</Text>
-          <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
-            {lastSeen
-              ? `Last seen ${formatAge(lastSeen, now)}`
-              : 'Not seen yet'}
-          </Text>
+          <MutedText>{isActive ? `In use · ${seen}` : seen}</MutedText>
         </View>
         <Glyph
           name={isActive ? 'check-circle' : 'chevron-right'}

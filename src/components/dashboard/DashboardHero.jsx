@@ -1,7 +1,7 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, GUTTER } from '../../config/layout';
+import { useHeroInset } from '../../hooks/useHeroInset';
 import Hero from '../layout/Hero';
 import Favourites from './Favourites';
 import LastUpdate from './LastUpdate';
@@ -18,8 +18,7 @@ export default function DashboardHero({
   onOpenPanel,
 }) {
   const { colors } = useTheme();
-  const { left, right } = useSafeAreaInsets();
-  const width = useWindowDimensions().width - left - right;
+  const width = useWindowDimensions().width - 2 * useHeroInset();
   const hasFavourites = favourites.length > 0;
   const isWide = width >= WIDE;
 
@@ -44,7 +43,7 @@ export default function DashboardHero({
         {hasFavourites && isWide && (
           <Favourites
             panels={favourites}
-            width={Math.min(width * 0.45, favourites.length * 220)}
+            width={Math.min(width * 0.45, favourites.length * 290)}
             onPress={onOpenPanel}
           />
         )}

@@ -108,7 +108,7 @@ function Notes({ condition, inks }) {
     <>
       {lookOf(condition) !== 'normal' && (
         <StateBadge
-          reading={condition}
+          look={lookOf(condition)}
           color={inks.number}
           size={11}
           maxScale={MAX_TEXT_SCALE}

@@ -1,11 +1,9 @@
-import { StyleSheet } from 'react-native';
-import { Dialog, Portal, Text } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
-import { GAP } from '../../config/layout';
 import { editDashboard, selectDashboard } from '../../store/slices/dashboards';
 import { setColumns } from '../../utils/dashboardEdits';
 import ActionButton from '../common/ActionButton';
 import Choices from '../common/Choices';
+import Popup from '../common/Popup';
 
 const LAYOUTS = [
   { value: 1, label: '1 column', icon: 'view-agenda-outline' },
@@ -22,28 +20,16 @@ export default function LayoutDialog({ onClose }) {
   }
 
   return (
-    <Portal>
-      <Dialog visible onDismiss={onClose} style={styles.dialog}>
-        <Dialog.Content style={styles.content}>
-          <Text role="heading" variant="titleLarge">
-            Layout
-          </Text>
-          <Choices
-            label="Columns"
-            options={LAYOUTS}
-            value={columns}
-            onChange={choose}
-          />
-          <ActionButton mode="text" onPress={onClose}>
-            Cancel
-          </ActionButton>
-        </Dialog.Content>
-      </Dialog>
-    </Portal>
+    <Popup title="Layout" onDismiss={onClose}>
+      <Choices
+        label="Columns"
+        options={LAYOUTS}
+        value={columns}
+        onChange={choose}
+      />
+      <ActionButton mode="text" onPress={onClose}>
+        Cancel
+      </ActionButton>
+    </Popup>
   );
 }
-
-const styles = StyleSheet.create({
-  dialog: { alignSelf: 'center', width: '88%', maxWidth: 420 },
-  content: { paddingBottom: GAP, gap: GAP },
-});

@@ -37,44 +37,46 @@ export default function MoreMenu({ onOpen }) {
           anchor={<View style={styles.anchor} />}
           contentStyle={styles.menu}
         >
-          <Item
-            title="Sections"
-            leadingIcon="format-list-group"
-            onPress={open('Sections')}
-          />
-          <Item
-            title="Layout"
-            leadingIcon="view-grid-outline"
-            onPress={() => setShowing('layout')}
-          />
-          <Item
-            title="Energy"
-            leadingIcon="lightning-bolt-outline"
-            onPress={open('Energy')}
-          />
-          <View>
+          <View role="menu">
             <Item
-              title="Alerts"
-              leadingIcon="bell-outline"
-              accessibilityLabel={
-                unread > 0 ? `Alerts, ${unread} unread` : 'Alerts'
-              }
-              onPress={open('Alerts')}
+              title="Sections"
+              leadingIcon="format-list-group"
+              onPress={open('Sections')}
             />
-            <UnreadCount count={unread} style={styles.onItem} />
+            <Item
+              title="Layout"
+              leadingIcon="view-grid-outline"
+              onPress={() => setShowing('layout')}
+            />
+            <Item
+              title="Energy"
+              leadingIcon="lightning-bolt-outline"
+              onPress={open('Energy')}
+            />
+            <View>
+              <Item
+                title="Alerts"
+                leadingIcon="bell-outline"
+                accessibilityLabel={
+                  unread > 0 ? `Alerts, ${unread} unread` : 'Alerts'
+                }
+                onPress={open('Alerts')}
+              />
+              <UnreadCount count={unread} style={styles.onItem} />
+            </View>
+            {hasWeather && (
+              <Item
+                title="Weather & Map"
+                leadingIcon="weather-partly-cloudy"
+                onPress={open('Weather')}
+              />
+            )}
+            <Item
+              title="Settings"
+              leadingIcon="cog-outline"
+              onPress={open('Settings')}
+            />
           </View>
-          {hasWeather && (
-            <Item
-              title="Weather & Map"
-              leadingIcon="weather-partly-cloudy"
-              onPress={open('Weather')}
-            />
-          )}
-          <Item
-            title="Settings"
-            leadingIcon="cog-outline"
-            onPress={open('Settings')}
-          />
         </Menu>
       )}
       {showing === 'layout' && <LayoutDialog onClose={close} />}

@@ -9,7 +9,10 @@ import { ADD_BUTTON_SIZE } from './AddPanelButton';
 import PanelRow from './PanelRow';
 import SectionHeading from './SectionHeading';
 
-/** A dashboard as a virtual list. Any other prop goes to the list. */
+/**
+ * A dashboard as a virtual list. A panel without a neighbour takes its whole
+ * row. Any other prop goes to the list.
+ */
 export default function PanelList({
   dashboard,
   onPressPanel,
@@ -19,7 +22,6 @@ export default function PanelList({
 }) {
   const { paddingHorizontal, paddingBottom } = usePagePadding();
   const rowWidth = useWindowDimensions().width - 2 * paddingHorizontal;
-  const { columns } = dashboard;
   const rows = useMemo(() => dashboardRows(dashboard), [dashboard]);
 
   function renderRow({ item: { type, section, panels } }) {
@@ -42,7 +44,7 @@ export default function PanelList({
     return (
       <PanelRow
         panels={panels}
-        width={(rowWidth - GAP * (columns - 1)) / columns}
+        width={(rowWidth - GAP * (panels.length - 1)) / panels.length}
         onPress={onPressPanel}
         onLongPress={onLongPressPanel}
       />

@@ -4,6 +4,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { shallowEqual, useSelector } from 'react-redux';
 import { TOUCH_TARGET } from '../../config/layout';
 import { createWorstSelector } from '../../store/selectors/panels';
+import { countOf } from '../../utils/countOf';
 import { LOOKS, lookOf } from '../../utils/panelWords';
 import Glyph from '../common/Glyph';
 import MutedText from '../common/MutedText';
@@ -34,11 +35,11 @@ function SectionHeading({ section, panels, onToggle }) {
         >
           {name}
         </Text>
-        {worst && <StateBadge reading={worst} size={13} maxScale={1.6} />}
+        {worst && <StateBadge look={lookOf(worst)} size={13} maxScale={1.6} />}
       </View>
       {collapsed && (
         <MutedText maxFontSizeMultiplier={1.3}>
-          {panels.length === 1 ? '1 panel' : `${panels.length} panels`}
+          {countOf(panels.length, 'panel')}
         </MutedText>
       )}
       <Glyph

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { TOUCH_TARGET } from '../../config/layout';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { selectStatus } from '../../store/selectors/status';
 import { selectIsRejected } from '../../store/slices/connection';
 import { STATUSES, explainStatus } from '../../utils/statusWords';
@@ -15,6 +16,7 @@ export default function StatusPill() {
   const { colors } = useTheme();
   const { word, icon, ink } = STATUSES[useSelector(selectStatus)];
   const [isExplaining, setExplaining] = useState(false);
+  useAnnouncement(word);
   const glass = {
     backgroundColor: colors.heroCard,
     borderColor: colors.heroOutline,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { PERIODS } from '../../config/periods';
 import { useLoggedReading } from '../../hooks/useHistory';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import HistoryChart from '../charts/HistoryChart';
 import Card from '../common/Card';
 import Choices from '../common/Choices';
@@ -13,6 +14,7 @@ const PERIOD_OPTIONS = Object.entries(PERIODS).map(([value, { label }]) => ({
 
 export default function HistoryCard({ panel, width }) {
   const { isLogged } = useLoggedReading(panel.readingId);
+  const { isTablet } = useScreenSize();
   const [periodKey, setPeriodKey] = useState('day');
 
   if (!isLogged) {
@@ -38,7 +40,7 @@ export default function HistoryCard({ panel, width }) {
         panel={panel}
         period={PERIODS[periodKey]}
         width={width}
-        height={220}
+        height={isTablet ? 340 : 220}
       />
     </Card>
   );

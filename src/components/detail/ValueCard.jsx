@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { GAP } from '../../config/layout';
 import { useNow } from '../../hooks/useNow';
 import { usePanelView } from '../../hooks/usePanelView';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { updateWords } from '../../utils/panelDetails';
-import { isGreyed, LOOKS, lookOf } from '../../utils/panelWords';
+import { badgeOf, isGreyed, LOOKS, lookOf } from '../../utils/panelWords';
 import Card from '../common/Card';
 import MutedText from '../common/MutedText';
 import Readout from '../panels/Readout';
@@ -13,9 +14,12 @@ import StateBadge from '../panels/StateBadge';
 /** A panel's value at its largest, with its `source`, state and age. */
 export default function ValueCard({ panel, source, width }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const { isTablet } = useScreenSize();
   const { condition, selectView } = usePanelView(panel);
   const updated = updateWords(condition, useNow());
   const look = lookOf(condition);
+  const badge = badgeOf(panel, condition);
   const { ink, ground } = LOOKS[look];
   const inks = {
     number: look === 'normal' ? colors.onSurface : colors[ink],
@@ -24,13 +28,19 @@ export default function ValueCard({ panel, source, width }) {
 
   return (
     <Card
+      accessible
       testID="detail-value"
       style={[styles.card, { backgroundColor: colors[ground] }]}
     >
       <MutedText variant="labelLarge">{source}</MutedText>
-      <Readout selectView={selectView} width={width} height={72} inks={inks} />
+      <Readout
+        selectView={selectView}
+        width={width}
+        height={isTablet || fontScale > 1.3 ? 104 : 72}
+        inks={inks}
+      />
       <View style={styles.state}>
-        <StateBadge reading={condition} size={15} />
+        {badge && <StateBadge look={badge} size={15} />}
         {updated && <MutedText>{updated}</MutedText>}
       </View>
     </Card>

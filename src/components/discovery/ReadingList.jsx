@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { usePagePadding } from '../../hooks/usePagePadding';
@@ -12,8 +12,9 @@ import ReadingRow from './ReadingRow';
 // `useWatchInView` does the waiting.
 const VIEWABILITY = { minimumViewTime: 0 };
 
-// With more than this above it, a chart would open out of sight.
+// A chart opens out of sight below more rows than this, or on a shorter screen.
 const ROWS_ABOVE_A_PREVIEW = 2;
+const HEIGHT_FOR_A_PREVIEW = 720;
 
 const idOf = row => row.id;
 const typeOf = row => row.type;
@@ -31,6 +32,8 @@ export default function ReadingList({
   const { background } = useTheme().colors;
   const { paddingHorizontal, paddingBottom } = usePagePadding();
   const isStill = useReducedMotion();
+  const { height, fontScale } = useWindowDimensions();
+  const isCramped = height / fontScale < HEIGHT_FOR_A_PREVIEW;
   const scroller = useRef(null);
   const [previewedId, setPreviewedId] = useState(null);
   // A heading must never be left stuck over the filters.
@@ -47,10 +50,8 @@ export default function ReadingList({
       Keyboard.dismiss();
       setPreviewedId(readingId);
       const index = rows.findIndex(({ id }) => id === readingId);
-      if (
-        index >
-        scroller.current.getFirstVisibleIndex() + ROWS_ABOVE_A_PREVIEW
-      ) {
+      const rowsAbove = index - scroller.current.getFirstVisibleIndex();
+      if (readingId && (isCramped || rowsAbove > ROWS_ABOVE_A_PREVIEW)) {
         scroller.current.scrollToIndex({
           index,
           viewPosition: 0.2,
@@ -58,7 +59,7 @@ export default function ReadingList({
         });
       }
     },
-    [rows, isStill],
+    [rows, isCramped, isStill],
   );
 
   // Folding hundreds of rows away would leave the owner far down the list.

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { useNow } from '../../hooks/useNow';
 import { useReading } from '../../hooks/useReading';
-import { formatAge } from '../../utils/formatTime';
+import { formatValueAge } from '../../utils/formatTime';
 import { isUsable, valueLabel } from '../../utils/formatValue';
 import { listedValue } from '../../utils/listedValue';
 import Glyph from '../common/Glyph';
@@ -23,7 +23,7 @@ export default function ReadingSummary({
 
   const hasValue = isUsable(value, info);
   const shown = valueLabel(value, info, { unit });
-  const age = hasValue && measuredAt ? formatAge(measuredAt, now) : null;
+  const age = hasValue && measuredAt ? formatValueAge(measuredAt, now) : null;
   const spoken = [
     `${info.name} of ${device.name}`,
     hasValue ? shown : 'no value',
@@ -39,17 +39,7 @@ export default function ReadingSummary({
       aria-label={spoken.filter(Boolean).join(', ')}
       style={style}
     >
-      <View style={styles.line}>
-        <Text variant="bodyMedium" style={styles.name}>
-          {info.name}
-        </Text>
-        {hasHistory && (
-          <Mark icon="chart-line" word="History" color={colors.secondary} />
-        )}
-        {isAdded && (
-          <Mark icon="check-circle" word="Added" color={colors.good} />
-        )}
-      </View>
+      <Text variant="bodyMedium">{info.name}</Text>
       <View style={styles.line}>
         <Text
           variant="titleMedium"
@@ -58,6 +48,14 @@ export default function ReadingSummary({
           {shown}
         </Text>
         {age && <MutedText variant="bodySmall">{age}</MutedText>}
+      </View>
+      <View style={styles.line}>
+        {hasHistory && (
+          <Mark icon="chart-line" word="History" color={colors.secondary} />
+        )}
+        {isAdded && (
+          <Mark icon="check-circle" word="Added" color={colors.good} />
+        )}
       </View>
     </View>
   );
@@ -81,7 +79,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 8,
   },
-  name: { flexShrink: 1 },
   value: {
     flexShrink: 1,
     fontSize: 18,

@@ -4,9 +4,9 @@ import { canAlert } from '../../utils/panelOptions';
 import AlertLimitsNote from '../alerts/AlertLimitsNote';
 import Card from '../common/Card';
 import Choices from '../common/Choices';
+import FieldGroup from '../common/FieldGroup';
 import Notice from '../common/Notice';
 import SwitchRow from '../common/SwitchRow';
-import FieldGroup from './FieldGroup';
 
 const HOLD_SECONDS = [0, 30, 60, 300];
 

@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import { MAX_DECIMALS } from '../../utils/panelSchema';
 import Card from '../common/Card';
 import Choices from '../common/Choices';
+import FieldGroup from '../common/FieldGroup';
 import FormField from '../common/FormField';
 import ColourPicker from './ColourPicker';
-import FieldGroup from './FieldGroup';
 
 const DECIMALS = Array.from({ length: MAX_DECIMALS + 1 }, (_, value) => ({
   value,
@@ -39,7 +39,7 @@ export default function AppearanceCard({ form, anchor }) {
             control={control}
             name="unit"
             label="Unit"
-            help="Shown after the number. It converts nothing."
+            help="Only a label: the number stays the same"
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="done"

@@ -1,14 +1,14 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GAP } from '../../config/layout';
 import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import ActionButton from '../common/ActionButton';
+import FootBar from '../layout/FootBar';
 import Page from '../layout/Page';
 import PageScroll from '../layout/PageScroll';
 import DraftPreview from './DraftPreview';
-import SaveBar from './SaveBar';
 
 const HEIGHT_TO_PIN_PREVIEW = 720;
-const HEIGHT_FOR_SAVE_BAR = 480;
 
 /**
  * Shares the screen between the preview, the form and Save. Where there is
@@ -27,7 +27,7 @@ export default function EditorPage({
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardOpen = useIsKeyboardOpen();
   const isPinned = height / fontScale >= HEIGHT_TO_PIN_PREVIEW;
-  const hasSaveBar = height >= HEIGHT_FOR_SAVE_BAR;
+  const hasSaveBar = !useScreenSize().isShort;
   const preview = <DraftPreview form={form} isOnHero={isPinned} />;
 
   return (
@@ -56,9 +56,7 @@ export default function EditorPage({
           {children}
         </View>
       </PageScroll>
-      {hasSaveBar && (
-        <SaveBar isAboveKeyboard={isKeyboardOpen} onSave={onSave} />
-      )}
+      {hasSaveBar && <FootBar action="Save" onAction={onSave} />}
     </Page>
   );
 }

@@ -73,7 +73,7 @@ export default function BatteryHub({ battery, now }) {
       )}
       {(words.age !== null || !isCurrent) && (
         <View style={styles.row}>
-          {!isCurrent && <StateBadge reading={battery} />}
+          {!isCurrent && <StateBadge look={battery.presence} />}
           <Text variant="bodySmall" style={muted}>
             {words.age}
           </Text>

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHeroInset } from '../../hooks/useHeroInset';
 
 /** The navy block at the top of every screen. */
 export default function Hero({ children }) {
   const { colors } = useTheme();
-  const { top, left, right } = useSafeAreaInsets();
-  const clear = { paddingTop: top, paddingLeft: left, paddingRight: right };
+  const { top } = useSafeAreaInsets();
+  const clear = { paddingTop: top, paddingHorizontal: useHeroInset() };
   const circle = { backgroundColor: colors.heroCircle };
 
   return (

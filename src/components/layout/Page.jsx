@@ -1,23 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
+import { GUTTER } from '../../config/layout';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import Hero from './Hero';
 import HeroButton from './HeroButton';
 
 /**
  * A screen: a hero with Back, a title and `actions`, then `heroContent`, over
- * a body that stays clear of the keyboard.
+ * a body that stays clear of the keyboard. Its `control`, a search field or
+ * tabs, stands under the title, or beside it on a phone held sideways.
  */
 export default function Page({
   title,
   subtitle,
   actions,
+  control,
   heroContent,
   children,
 }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const canGoBack = navigation.canGoBack();
+  const { isShort } = useScreenSize();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -44,15 +49,21 @@ export default function Page({
               <Text
                 variant="bodySmall"
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={1.3}
                 style={{ color: colors.onHeroMuted }}
               >
                 {subtitle}
               </Text>
             ) : null}
           </View>
+          {control && isShort ? (
+            <View style={styles.beside}>{control}</View>
+          ) : null}
           {actions}
         </View>
+        {control && !isShort ? (
+          <View style={styles.below}>{control}</View>
+        ) : null}
         {heroContent}
       </Hero>
       {children}
@@ -70,6 +81,8 @@ const styles = StyleSheet.create({
     gap: 4,
   },
   titles: { flex: 1 },
-  firstInBar: { paddingLeft: 16 },
+  firstInBar: { paddingLeft: 12 },
+  beside: { flex: 1.4, paddingRight: 8 },
+  below: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   title: { fontWeight: '700' },
 });

@@ -3,8 +3,8 @@ import { GAP } from '../../config/layout';
 import { usePagePadding } from '../../hooks/usePagePadding';
 
 /** A page's scrolling body, with a gap between its children. */
-export default function PageScroll(props) {
-  const padding = usePagePadding();
+export default function PageScroll({ maxWidth, ...props }) {
+  const padding = usePagePadding(maxWidth);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

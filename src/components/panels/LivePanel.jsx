@@ -3,6 +3,7 @@ import { StyleSheet, Text, useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { CARD_RADIUS, CARD_SHADOW, GAP } from '../../config/layout';
 import { usePanelView } from '../../hooks/usePanelView';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { panelSizes } from '../../utils/panelSizes';
 import { LOOKS, isGreyed, lookOf } from '../../utils/panelWords';
 import BarBody from './BarBody';
@@ -26,7 +27,9 @@ const BODIES = {
  */
 function LivePanel({ panel, width, onPress, onLongPress }) {
   const { colors } = useTheme();
-  const sizes = panelSizes(width, useWindowDimensions().fontScale);
+  const { fontScale } = useWindowDimensions();
+  const { isTablet } = useScreenSize();
+  const sizes = panelSizes(width, { fontScale, isTablet });
   const { condition, selectView } = usePanelView(panel);
   const look = lookOf(condition);
   const { ink, ground } = LOOKS[look];
@@ -53,7 +56,7 @@ function LivePanel({ panel, width, onPress, onLongPress }) {
       <Text
         numberOfLines={sizes.textScale > 1 ? 3 : 2}
         maxFontSizeMultiplier={sizes.textScale}
-        style={[styles.label, { color: inks.muted }]}
+        style={[styles.label, { color: inks.muted, fontSize: sizes.label }]}
       >
         {panel.label}
       </Text>
@@ -67,7 +70,7 @@ function LivePanel({ panel, width, onPress, onLongPress }) {
       <PanelFooter
         panel={panel}
         condition={condition}
-        textScale={sizes.textScale}
+        sizes={sizes}
         color={inks.muted}
       />
     </PanelButton>
@@ -83,5 +86,5 @@ const styles = StyleSheet.create({
     borderRadius: CARD_RADIUS,
     boxShadow: CARD_SHADOW,
   },
-  label: { fontSize: 13, fontWeight: '600' },
+  label: { fontWeight: '600' },
 });

@@ -1,28 +1,22 @@
 import { StyleSheet, View } from 'react-native';
-import { lookOf } from '../../utils/panelWords';
-import { THRESHOLD_FIELDS } from '../../utils/thresholds';
+import { badgeOf } from '../../utils/panelWords';
 import StateBadge from './StateBadge';
 import ValueAge from './ValueAge';
 
 const HEIGHT = 16;
 
-const hasLimits = panel =>
-  panel.alertStates?.length > 0 ||
-  THRESHOLD_FIELDS.some(field => Number.isFinite(panel[field]));
-
-/**
- * A panel's state and age. It keeps its line when there is nothing to say, so
- * that cards stay put. Only a value that is held to limits is called normal.
- */
-export default function PanelFooter({ panel, condition, textScale, color }) {
-  const hasState = lookOf(condition) !== 'normal' || hasLimits(panel);
+/** A panel's state and age. */
+export default function PanelFooter({ panel, condition, sizes, color }) {
+  const badge = badgeOf(panel, condition);
+  const { note, textScale } = sizes;
   return (
     <View style={[styles.footer, { minHeight: HEIGHT * textScale }]}>
-      {hasState && <StateBadge reading={condition} maxScale={textScale} />}
+      {badge && <StateBadge look={badge} size={note} maxScale={textScale} />}
       {condition.measuredAt ? (
         <ValueAge
           at={condition.measuredAt}
           color={color}
+          size={note - 1}
           maxScale={textScale}
         />
       ) : null}

@@ -1,21 +1,16 @@
 import { StyleSheet, Text, View, useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { LOOKS, lookOf } from '../../utils/panelWords';
+import { LOOKS } from '../../utils/panelWords';
 import Glyph from '../common/Glyph';
 
 /**
- * The icon and word for a reading's `{presence, level}`. `color` replaces the
+ * The icon and word of a `look`, a key in `LOOKS`. `color` replaces the
  * look's own, for a badge that is not on the page or a card.
  */
-export default function StateBadge({
-  reading,
-  color,
-  size = 12,
-  maxScale = 2,
-}) {
+export default function StateBadge({ look, color, size = 12, maxScale = 2 }) {
   const { colors } = useTheme();
   const scale = Math.min(useWindowDimensions().fontScale, maxScale);
-  const { word, icon, ink } = LOOKS[lookOf(reading)];
+  const { word, icon, ink } = LOOKS[look];
   const type = { color: color ?? colors[ink], fontSize: size };
 
   return (

@@ -1,18 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import Choices from '../common/Choices';
-import MutedText from '../common/MutedText';
+import FieldGroup from '../common/FieldGroup';
 
 export default function LabelledChoices({ label, description, ...choices }) {
   return (
-    <View style={styles.block}>
-      <Text variant="titleMedium">{label}</Text>
+    <FieldGroup caption={label} help={description}>
       <Choices label={label} {...choices} />
-      {description ? <MutedText>{description}</MutedText> : null}
-    </View>
+    </FieldGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  block: { gap: 8 },
-});

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
-import { CARD_RADIUS, GAP, TOUCH_TARGET } from '../../config/layout';
+import { GAP, TOUCH_TARGET } from '../../config/layout';
 import Glyph from '../common/Glyph';
+import IconTile from '../common/IconTile';
 import MutedText from '../common/MutedText';
 import Tappable from '../common/Tappable';
 
@@ -15,9 +16,7 @@ export default function LinkRow({ icon, label, detail, onPress }) {
       onPress={onPress}
       style={styles.row}
     >
-      <View style={[styles.icon, { backgroundColor: colors.primaryContainer }]}>
-        <Glyph name={icon} size={22} color={colors.onPrimaryContainer} />
-      </View>
+      <IconTile name={icon} />
       <View style={styles.words}>
         <Text variant="titleMedium">{label}</Text>
         <MutedText>{detail}</MutedText>
@@ -34,6 +33,5 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     gap: GAP,
   },
-  icon: { padding: 9, borderRadius: CARD_RADIUS },
   words: { flex: 1 },
 });

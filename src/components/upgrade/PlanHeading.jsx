@@ -7,29 +7,34 @@ import MutedText from '../common/MutedText';
 export default function PlanHeading({ icon, title, children }) {
   const { colors } = useTheme();
   return (
-    <View style={styles.heading}>
-      <View style={[styles.disc, { backgroundColor: colors.primary }]}>
-        <Glyph name={icon} size={26} color={colors.onPrimary} />
-      </View>
-      <View style={styles.words}>
-        <Text role="heading" variant="titleMedium" style={styles.title}>
+    <View style={styles.block}>
+      <View style={styles.heading}>
+        <View style={[styles.disc, { backgroundColor: colors.primary }]}>
+          <Glyph name={icon} size={22} color={colors.onPrimary} />
+        </View>
+        <Text
+          role="heading"
+          variant="titleMedium"
+          maxFontSizeMultiplier={1.75}
+          style={[styles.title, { color: colors.primary }]}
+        >
           {title}
         </Text>
-        <MutedText>{children}</MutedText>
       </View>
+      <MutedText>{children}</MutedText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', gap: GAP },
+  block: { gap: 8 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: GAP },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 48,
-    height: 48,
-    borderRadius: 24,
+    width: 40,
+    height: 40,
+    borderRadius: 20,
   },
-  words: { flex: 1, justifyContent: 'center' },
-  title: { fontWeight: '700' },
+  title: { flex: 1, fontWeight: '700' },
 });

@@ -79,7 +79,7 @@ export default function AlertsScreen({ navigation }) {
             <EmptyState
               icon="bell-check-outline"
               title="No alerts yet"
-              message="Alarms and crossed thresholds appear here. Edit a panel to switch its alert on."
+              message="Alarms and crossed limits appear here. Edit a panel to switch its alert on."
             />
           )
         }

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import BottomBar from '../../components/arrange/BottomBar';
+import UndoBar from '../../components/arrange/UndoBar';
 import MoveSheet from '../../components/arrange/MoveSheet';
 import TileBoard from '../../components/arrange/TileBoard';
 import Page from '../../components/layout/Page';
@@ -42,7 +42,7 @@ export default function ArrangeScreen({ navigation, route }) {
         onPlace={place}
         onMove={setMovingId}
       />
-      <BottomBar
+      <UndoBar
         action="Done"
         onAction={() => navigation.goBack()}
         onUndo={undo}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import BottomBar from '../../components/arrange/BottomBar';
+import UndoBar from '../../components/arrange/UndoBar';
 import DeleteSectionQuestion from '../../components/arrange/DeleteSectionQuestion';
 import SectionNameDialog from '../../components/arrange/SectionNameDialog';
 import SortableSections from '../../components/arrange/SortableSections';
@@ -63,7 +63,7 @@ export default function SectionsScreen() {
           />
         </PageScroll>
       )}
-      <BottomBar
+      <UndoBar
         action="Add section"
         onAction={() => setDialog({ asks: 'name' })}
         onUndo={undo}

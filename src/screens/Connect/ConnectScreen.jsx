@@ -1,32 +1,38 @@
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { Text, TextInput, useTheme } from 'react-native-paper';
+import { useSelector } from 'react-redux';
 import ActionButton from '../../components/common/ActionButton';
 import FormField from '../../components/common/FormField';
+import MutedText from '../../components/common/MutedText';
 import Notice from '../../components/common/Notice';
+import Title from '../../components/common/Title';
+import TokenField from '../../components/connect/TokenField';
 import TokenSteps from '../../components/connect/TokenSteps';
 import Brand from '../../components/layout/Brand';
 import PageScroll from '../../components/layout/PageScroll';
 import { TOKEN_PAGE_URL } from '../../config/constants';
 import { useServices } from '../../hooks/useRuntime';
 import { useSignIn } from '../../hooks/useSignIn';
+import { selectIsRejected } from '../../store/slices/connection';
+
+const FORM_WIDTH = 480;
 
 export default function ConnectScreen({ navigation }) {
-  const { colors } = useTheme();
   const { sharing } = useServices();
+  const isRejected = useSelector(selectIsRejected);
   const { control, submit, pasteToken, focusToken, isTesting, problem } =
     useSignIn();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <Brand onBack={navigation.canGoBack() ? navigation.goBack : null} />
-      <PageScroll>
-        <Text role="heading" variant="titleLarge" style={styles.title}>
-          Connect your VRM account
-        </Text>
-        <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
-          Driftwatt only reads. It never controls your equipment, and your token
-          is kept in this phone’s secure storage.
-        </Text>
+      <PageScroll maxWidth={FORM_WIDTH}>
+        <Title style={styles.title}>Connect your VRM account</Title>
+        {isRejected && (
+          <MutedText>
+            The portal no longer accepts your token. Create a new one: your
+            dashboards are kept.
+          </MutedText>
+        )}
         <FormField
           control={control}
           name="email"
@@ -39,30 +45,16 @@ export default function ConnectScreen({ navigation }) {
           submitBehavior="submit"
           onSubmitEditing={focusToken}
         />
-        <FormField
-          control={control}
-          name="token"
-          label="Access token"
-          secureTextEntry
-          autoComplete="off"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="go"
-          onSubmitEditing={submit}
-          right={
-            <TextInput.Icon
-              icon="content-paste"
-              accessibilityLabel="Paste"
-              forceTextInputFocus={false}
-              onPress={pasteToken}
-            />
-          }
-        />
+        <TokenField control={control} onPaste={pasteToken} onSubmit={submit} />
         {problem && <Notice tone="critical">{problem}</Notice>}
         <ActionButton loading={isTesting} disabled={isTesting} onPress={submit}>
           Test connection
         </ActionButton>
         <TokenSteps onOpenPortal={() => sharing.openLink(TOKEN_PAGE_URL)} />
+        <MutedText style={styles.promise}>
+          Driftwatt only reads. It never controls your equipment, and your token
+          is kept in this phone’s secure storage.
+        </MutedText>
       </PageScroll>
     </KeyboardAvoidingView>
   );
@@ -70,5 +62,6 @@ export default function ConnectScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  title: { fontWeight: '700', marginTop: 8 },
+  title: { marginTop: 4 },
+  promise: { paddingHorizontal: 8, textAlign: 'center' },
 });

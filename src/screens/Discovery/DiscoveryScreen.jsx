@@ -11,7 +11,6 @@ import ReadingList from '../../components/discovery/ReadingList';
 import HeroButton from '../../components/layout/HeroButton';
 import Page from '../../components/layout/Page';
 import PageScroll from '../../components/layout/PageScroll';
-import { GUTTER, READABLE_WIDTH } from '../../config/layout';
 import { useNow } from '../../hooks/useNow';
 import { usePagePadding } from '../../hooks/usePagePadding';
 import { useReadingList } from '../../hooks/useReadingList';
@@ -40,13 +39,11 @@ export default function DiscoveryScreen({ navigation, route }) {
   );
 
   const search = (
-    <View style={styles.search}>
-      <SearchField
-        label="Search readings"
-        value={list.filters.query}
-        onChangeText={query => list.filter({ query })}
-      />
-    </View>
+    <SearchField
+      label="Search readings"
+      value={list.filters.query}
+      onChangeText={query => list.filter({ query })}
+    />
   );
 
   const header = (
@@ -95,7 +92,7 @@ export default function DiscoveryScreen({ navigation, route }) {
           onPress={rescan}
         />
       }
-      heroContent={list.hasReadings && search}
+      control={list.hasReadings && search}
     >
       {list.hasReadings ? (
         <ReadingList
@@ -116,12 +113,5 @@ export default function DiscoveryScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  search: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: READABLE_WIDTH + 2 * GUTTER,
-    paddingHorizontal: GUTTER,
-    paddingBottom: GUTTER,
-  },
   header: { paddingVertical: 8, gap: 4 },
 });

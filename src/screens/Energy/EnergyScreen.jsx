@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import DaysView from '../../components/energy/DaysView';
 import EnergyTabs from '../../components/energy/EnergyTabs';
@@ -16,23 +15,18 @@ export default function EnergyScreen() {
   const installation = useSelector(selectInstallation);
   const [shown, setShown] = useState('Now');
   const ShownView = VIEWS[shown];
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
-  const tabs = (
-    <EnergyTabs
-      names={Object.keys(VIEWS)}
-      shown={shown}
-      onChange={setShown}
-      isInBar={isLandscape}
-    />
-  );
 
   return (
     <Page
       title="Energy"
       subtitle={installation?.name}
-      actions={isLandscape && tabs}
-      heroContent={!isLandscape && tabs}
+      control={
+        <EnergyTabs
+          names={Object.keys(VIEWS)}
+          shown={shown}
+          onChange={setShown}
+        />
+      }
     >
       <PageScroll key={shown}>
         <ShownView />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import ActionButton from '../../components/common/ActionButton';
 import EmptyState from '../../components/common/EmptyState';
 import Notice from '../../components/common/Notice';
@@ -16,6 +17,7 @@ import { matcherFor, searchable } from '../../utils/search';
 export default function InstallationPickerScreen({ navigation }) {
   const { installations, activeId, choose, error, isFetching, refetch } =
     useInstallations();
+  const email = useSelector(state => state.connection.email);
   const [query, setQuery] = useState('');
   const padding = usePagePadding();
   const now = useNow();
@@ -31,21 +33,19 @@ export default function InstallationPickerScreen({ navigation }) {
   }
 
   return (
-    <Page title="Choose an installation">
-      <View style={[padding, styles.top]}>
-        {hasAny && (
+    <Page
+      title="Choose an installation"
+      subtitle={email}
+      control={
+        hasAny && (
           <SearchField
             label="Search installations"
             value={query}
             onChangeText={setQuery}
           />
-        )}
-        {error && (
-          <Notice tone="warning" action="Try again" onAction={() => refetch()}>
-            {error.message}
-          </Notice>
-        )}
-      </View>
+        )
+      }
+    >
       <VirtualList
         data={installations.filter(({ name }) => matches(searchable(name)))}
         keyExtractor={({ id }) => id}
@@ -57,6 +57,19 @@ export default function InstallationPickerScreen({ navigation }) {
             onPress={() => open(item.id)}
           />
         )}
+        ListHeaderComponent={
+          error && (
+            <View style={styles.problem}>
+              <Notice
+                tone="warning"
+                action="Try again"
+                onAction={() => refetch()}
+              >
+                {error.message}
+              </Notice>
+            </View>
+          )
+        }
         ListEmptyComponent={
           hasAny ? (
             <EmptyState
@@ -93,5 +106,5 @@ export default function InstallationPickerScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  top: { paddingBottom: 0, gap: GAP },
+  problem: { paddingBottom: GAP },
 });

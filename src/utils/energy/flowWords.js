@@ -1,4 +1,4 @@
-import { formatAge } from '../formatTime';
+import { formatValueAge } from '../formatTime';
 import { formatNumber, NO_VALUE } from '../formatValue';
 import { LOOKS } from '../panelWords';
 
@@ -33,7 +33,7 @@ export function chargeLabel(percent) {
 const spoken = (...phrases) => phrases.filter(Boolean).join(', ');
 
 const ageOf = ({ measuredAt }, now) =>
-  measuredAt === null ? null : formatAge(measuredAt, now);
+  measuredAt === null ? null : formatValueAge(measuredAt, now);
 
 const doubtOf = ({ presence }) =>
   presence === 'outOfDate' ? 'out of date' : null;

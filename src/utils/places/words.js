@@ -1,4 +1,4 @@
-import { formatAge } from '../formatTime';
+import { formatAge, formatValueAge } from '../formatTime';
 
 const COMPASS_POINTS = [
   'north',
@@ -60,7 +60,7 @@ export function describeFix({ state, at }, now) {
     case 'recent':
       return `Located ${formatAge(at, now)}`;
     case 'old':
-      return `Out of date: last located ${formatAge(at, now)}`;
+      return `Out of date: last located ${formatValueAge(at, now)}`;
     default:
       return SENTENCES[state];
   }

@@ -1,28 +1,31 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { usePagePadding } from '../../hooks/usePagePadding';
 import ActionButton from '../common/ActionButton';
 
 const PADDING = 10;
 
-/** Undo and the screen's main `action`, where a thumb reaches them. */
-export default function BottomBar({ action, onAction, onUndo }) {
+/**
+ * Keeps a screen's main `action` under the thumb: above the home bar, or above
+ * the keyboard. Its children stand before the button.
+ */
+export default function FootBar({ action, onAction, children }) {
   const { colors } = useTheme();
   const { paddingHorizontal } = usePagePadding();
   const { bottom } = useSafeAreaInsets();
+  const isKeyboardOpen = useIsKeyboardOpen();
   const frame = {
     paddingHorizontal,
-    paddingBottom: PADDING + bottom,
+    paddingBottom: PADDING + (isKeyboardOpen ? 0 : bottom),
     backgroundColor: colors.background,
     borderTopColor: colors.outlineVariant,
   };
 
   return (
     <View style={[styles.bar, frame]}>
-      <ActionButton mode="text" icon="undo" disabled={!onUndo} onPress={onUndo}>
-        Undo
-      </ActionButton>
+      {children}
       <ActionButton style={styles.main} onPress={onAction}>
         {action}
       </ActionButton>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import MutedText from '../common/MutedText';
+import MutedText from './MutedText';
 
 /** A caption over a control that has no label of its own, and `help` below. */
 export default function FieldGroup({ caption, help, children }) {
