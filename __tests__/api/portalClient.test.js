@@ -193,3 +193,11 @@ test('a cancelled request is not retried', async () => {
 
   expect(portal.requests).toHaveLength(1);
 });
+
+test('a reply that is slow to arrive is not taken for a wrong clock', async () => {
+  portal.answerNext('users/me', { delayMs: 9 * SECOND });
+
+  const { clockLag } = await outcomeOfAsking();
+
+  expect(clockLag).toBe(0);
+});

@@ -45,10 +45,11 @@ export function createPortalClient({ baseURL = PORTAL_URL, adapter } = {}) {
 
   /**
    * Resolves to `{body, bytes, clockLag}`, where `clockLag` is how many
-   * milliseconds the phone's clock is behind the portal's.
+   * milliseconds the phone's clock is behind the portal's, or ahead if negative.
    */
   async function get(path, { token, params, signal }) {
     const headers = { 'X-Authorization': `Token ${token}` };
+    const askedAt = Date.now();
     const reply = await http
       .get(path, { headers, params, signal })
       .catch(error => {
@@ -58,11 +59,19 @@ export function createPortalClient({ baseURL = PORTAL_URL, adapter } = {}) {
     return {
       body: parseBody(reply.data),
       bytes: reply.data.length,
-      clockLag: Math.max(0, Date.parse(reply.headers.date) - Date.now()) || 0,
+      clockLag: clockLagOf(Date.parse(reply.headers.date), askedAt),
     };
   }
 
   return { get };
+}
+
+// The reply was made between asking and now, and its date is cut to the second.
+// A date outside that span shows by how much, at least, the clocks differ.
+function clockLagOf(repliedAt, askedAt) {
+  const behind = Math.max(0, repliedAt - Date.now());
+  const ahead = Math.max(0, askedAt - (repliedAt + SECOND));
+  return behind - ahead || 0;
 }
 
 function kindOf(error) {

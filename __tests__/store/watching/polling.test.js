@@ -206,6 +206,14 @@ describe('Stale', () => {
   });
 });
 
+test('a phone clock that is a day ahead does not make fresh uploads look old', async () => {
+  const phone = await startPollingPhone({
+    portalOptions: { now: () => Date.now() - DAY },
+  });
+
+  expect(phone.status()).toBe('polling');
+});
+
 test('with neither broker nor portal in reach the app is Offline', async () => {
   const phone = await startPhone({ panels: [aPanel()] });
 

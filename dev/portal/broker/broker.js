@@ -10,6 +10,8 @@ const refusal = (message, code) => Object.assign(new Error(message), { code });
 /** The portal's broker: it joins clients to the gateways of their account. */
 export function createBroker({ sites, accounts, faults, now }) {
   const sessions = new Set();
+  // Sessions that were dropped without their client being told.
+  const unnoticed = [];
   const retained = new Map();
   const published = [];
   const traffic = { down: 0, up: 0, gatewayUpload: 0 };
@@ -51,10 +53,10 @@ export function createBroker({ sites, accounts, faults, now }) {
     account.sites.find(site => site.portalId === topic.split('/')[1]);
 
   function dropSockets({ silently = false } = {}) {
-    const dropped = [...sessions];
+    unnoticed.push(...sessions);
     sessions.clear();
     if (!silently) {
-      dropped.forEach(session => session.onClose());
+      unnoticed.splice(0).forEach(session => session.onClose());
     }
   }
 
