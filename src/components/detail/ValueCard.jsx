@@ -20,6 +20,8 @@ export default function ValueCard({ panel, source, width }) {
   const updated = updateWords(condition, useNow());
   const look = lookOf(condition);
   const badge = badgeOf(panel, condition);
+  // The time beside it already says that a value is up to date.
+  const hasBadge = badge !== null && badge !== 'upToDate';
   const { ink, ground } = LOOKS[look];
   const inks = {
     number: look === 'normal' ? colors.onSurface : colors[ink],
@@ -40,7 +42,7 @@ export default function ValueCard({ panel, source, width }) {
         inks={inks}
       />
       <View style={styles.state}>
-        {badge && <StateBadge look={badge} size={15} />}
+        {hasBadge && <StateBadge look={badge} size={15} />}
         {updated && <MutedText>{updated}</MutedText>}
       </View>
     </Card>
