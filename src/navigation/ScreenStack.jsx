@@ -11,8 +11,13 @@ import { SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator();
 
-// Each screen draws its own hero.
-const SCREEN_OPTIONS = { headerShown: false, title: 'Driftwatt' };
+const SCREEN_OPTIONS = {
+  title: 'Driftwatt',
+  // Each screen draws its own hero.
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back, which would take a chart's drag.
+  fullScreenGestureEnabled: false,
+};
 
 export default function ScreenStack({ firstScreen }) {
   const theme = useTheme();

@@ -66,7 +66,7 @@ describe('a tapped notification', () => {
     await tapNotification(phone);
 
     expect(screen.getByTestId('alert-entry')).toHaveAccessibleName(
-      /House charge, 28 %, Warning, Low limit 30 %, .+, Your threshold/,
+      /House charge, 28 %, Warning, Low limit 30 %, .+, Your limit/,
     );
   });
 

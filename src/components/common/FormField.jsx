@@ -44,7 +44,7 @@ export default function FormField({
       {error || help ? (
         <HelperText
           type={error ? 'error' : 'info'}
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           maxFontSizeMultiplier={2}
         >
           {error ?? help}

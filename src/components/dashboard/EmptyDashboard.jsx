@@ -38,7 +38,7 @@ export default function EmptyDashboard({ onDiscover }) {
 function Scanning() {
   return (
     <View style={styles.scanning}>
-      <MutedText variant="titleMedium" aria-live="polite">
+      <MutedText variant="titleMedium" accessibilityLiveRegion="polite">
         Finding your devices…
       </MutedText>
       <View style={styles.columns}>

@@ -10,7 +10,7 @@ export default function ReadingFilters({ types, filters, onChange }) {
       <ScrollView
         horizontal
         role="radiogroup"
-        aria-label="Device type"
+        accessibilityLabel="Device type"
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.chips, { paddingHorizontal }]}

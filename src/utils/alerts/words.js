@@ -15,7 +15,7 @@ export const STATE_WORDS = {
 };
 
 export const SOURCE_WORDS = {
-  threshold: 'Your threshold',
+  threshold: 'Your limit',
   installation: 'Installation alarm',
   watch: 'Connection',
 };
@@ -59,7 +59,7 @@ export function tokenReport(isRejected) {
   return isRejected
     ? watchReport(
         'Access token rejected',
-        'Alerts have stopped. Connect again with a new token.',
+        'Alerts have stopped. Reconnect with a new token.',
       )
     : watchReport('Access token accepted');
 }

@@ -1,8 +1,9 @@
-import { DateTime, Info } from 'luxon';
+import { DateTime } from 'luxon';
 
 /** The midnight that began the day of `at`. Without a known zone it is the phone's. */
 export function midnightOf(at, timeZone) {
-  const zone = Info.isValidIANAZone(timeZone) ? timeZone : 'system';
+  const isKnown = DateTime.fromMillis(at, { zone: timeZone }).isValid;
+  const zone = isKnown ? timeZone : 'system';
   return DateTime.fromMillis(at, { zone, locale: 'en-US' }).startOf('day');
 }
 
