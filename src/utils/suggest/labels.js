@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { deviceName, deviceType, ownName } from '../deviceName';
 import { mainBattery } from './mainBattery';
 import { INVERTERS, devicesOf, isOneOfSeveralPhases } from './system';
@@ -63,11 +64,20 @@ function shortDeviceName(device) {
   );
 }
 
+const twinKey = device => `${device.service}/${shortDeviceName(device)}`;
+
+// Once for each catalog, since a suggested dashboard asks for every panel.
+const idsByTwinKey = weakMapMemoize(devices => {
+  const all = Object.values(devices);
+  const ids = new Map(all.map(device => [twinKey(device), []]));
+  all.forEach(device => ids.get(twinKey(device)).push(device.id));
+  return ids;
+});
+
 function subjectOf(device, system) {
   const name = shortDeviceName(device);
-  const hasTwin = devicesOf(system, device.service).some(
-    other => other.id !== device.id && shortDeviceName(other) === name,
-  );
+  const namesakes = idsByTwinKey(system.devices).get(twinKey(device)) ?? [];
+  const hasTwin = namesakes.some(id => id !== device.id);
   return hasTwin ? `${name} ${device.instance}` : name;
 }
 
