@@ -1,8 +1,8 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { MINUTE } from '../../config/constants';
 import { describeAlarm } from '../../utils/deviceAlarms';
 import { deviceName } from '../../utils/deviceName';
 import { splitReadingId } from '../../utils/readingId';
+import { createSelector } from '../createSelector';
 import { selectDeviceNames, selectReading } from '../selectors/readings';
 import { selectStatus } from '../selectors/status';
 import { selectPortalLog, selectTracks } from '../slices/alerts';

@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { judgeSensor } from '../../utils/alerts/sensors';
 import {
   sensorReport,
@@ -7,6 +6,7 @@ import {
 } from '../../utils/alerts/words';
 import { isPortalOnly } from '../../utils/catalog';
 import { hasMissedUploads } from '../../utils/uploads';
+import { createSelector } from '../createSelector';
 import { selectReading, selectSample } from '../selectors/readings';
 import { selectTracks } from '../slices/alerts';
 import { selectCatalog } from '../slices/catalogs';

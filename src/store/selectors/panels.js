@@ -1,14 +1,11 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { formatValue } from '../../utils/formatValue';
 import { gaugeFill } from '../../utils/gaugeScale';
 import { isAlarming, lookOf, spokenPanel } from '../../utils/panelWords';
 import { toPanelUnit } from '../../utils/units';
+import { createSelector } from '../createSelector';
 import { selectCatalog } from '../slices/catalogs';
 import { selectHeldLevel } from '../slices/levels';
 import { selectPanelReading, selectSample } from './readings';
-
-// The default cache would allocate an entry for each message.
-const LATEST_ONLY = { memoize: lruMemoize, argsMemoize: lruMemoize };
 
 /**
  * Makes the selector of all that one panel shows: `{condition, shown, fill,
@@ -62,7 +59,6 @@ export function createWorstSelector(panels) {
       ['critical', 'warning']
         .flatMap(level => panels.filter(({ id }) => held[id]?.level === level))
         .map(createPanelSelector),
-    LATEST_ONLY,
   );
 
   return state => {

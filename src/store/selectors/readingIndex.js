@@ -1,5 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { indexReadings } from '../../utils/readingIndex';
+import { createSelector } from '../createSelector';
 import { selectCatalog } from '../slices/catalogs';
 import { selectDeviceNames } from './readings';
 

@@ -1,9 +1,9 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { isAbsent, isPortalOnly } from '../../utils/catalog';
 import { describeReading } from '../../utils/describeReading';
 import { nameDevices } from '../../utils/deviceName';
 import { presenceOf } from '../../utils/samples';
 import { panelLevel } from '../../utils/thresholds';
+import { createSelector } from '../createSelector';
 import { selectCatalog } from '../slices/catalogs';
 import { selectPanelsByReading } from '../slices/dashboards';
 import { selectHeldLevel } from '../slices/levels';

@@ -1,5 +1,6 @@
-import { createSelector, createSlice, original } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 import { withEntries, withPanelUnread } from '../../utils/alerts/log';
+import { createSelector } from '../createSelector';
 import { alertsAdvanced } from './alerts';
 
 const EMPTY_LOG = { entries: [], nextId: 1 };

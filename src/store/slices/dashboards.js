@@ -1,6 +1,7 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 import { EMPTY_DASHBOARD } from '../../utils/dashboardEdits';
 import { exceedsGaugeLimit } from '../../utils/gaugeLimit';
+import { createSelector } from '../createSelector';
 
 /** The owner's dashboards, by installation. */
 export const dashboards = createSlice({
