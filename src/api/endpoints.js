@@ -6,7 +6,7 @@ export const endpoints = {
   installations: userId => `/users/${userId}/installations`,
   overview: siteId => `${site(siteId)}/system-overview`,
   diagnostics: siteId => `${site(siteId)}/diagnostics`,
-  graph: siteId => `${site(siteId)}/widgets/Graph`,
+  widget: (siteId, name) => `${site(siteId)}/widgets/${name}`,
   stats: siteId => `${site(siteId)}/stats`,
   alarmLog: siteId => `${site(siteId)}/alarm-log`,
 };

@@ -33,7 +33,7 @@ export async function fetchHistory(get, installation, query) {
 
 async function fetchGraph(get, { siteId }, query) {
   const { id, instance } = query.attribute;
-  const { body, clockLag } = await get(endpoints.graph(siteId), {
+  const { body, clockLag } = await get(endpoints.widget(siteId, 'Graph'), {
     attributeIds: [id],
     instance,
     ...periodParams(query),

@@ -1,4 +1,5 @@
 import { MAX_READINGS } from '../config/constants';
+import { fetchDeviceSummaries } from './deviceSummaries';
 import { endpoints } from './endpoints';
 import { integerOf, rowsOf } from './fields';
 import { PortalError } from './PortalError';
@@ -8,9 +9,9 @@ const PAGE_SIZE = 1000;
 
 /**
  * The last logged value of every reading, as `{source, records}`. An account
- * that may only monitor is refused diagnostics, and gets the shorter summary.
+ * that may only monitor is refused diagnostics, and gets shorter summaries.
  */
-export async function fetchLatestValues(get, installation) {
+export async function fetchLatestValues(get, installation, devices = []) {
   try {
     const records = await fetchDiagnostics(get, installation);
     return { source: 'diagnostics', records };
@@ -18,8 +19,11 @@ export async function fetchLatestValues(get, installation) {
     if (error.kind !== 'refused') {
       throw error;
     }
-    const records = await fetchSummary(get, installation);
-    return { source: 'summary', records };
+    const summaries = await Promise.all([
+      fetchSummary(get, installation),
+      fetchDeviceSummaries(get, installation, devices),
+    ]);
+    return { source: 'summary', records: summaries.flat() };
   }
 }
 

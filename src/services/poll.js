@@ -15,12 +15,17 @@ export async function pollPortal(get, installation, previous) {
     return onPresentClock(previous, overview);
   }
 
-  const { source, records } = await fetchLatestValues(get, installation);
+  const devices = overview?.devices ?? [];
+  const { source, records } = await fetchLatestValues(
+    get,
+    installation,
+    devices,
+  );
   return {
     uploadId,
     uploadedAt: overview?.uploadedAt ?? newestTime(records),
     loggingInterval: overview?.loggingInterval ?? null,
-    devices: overview?.devices ?? [],
+    devices,
     source,
     records,
   };

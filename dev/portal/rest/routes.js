@@ -5,6 +5,7 @@ import { currentUser, installationList } from './installations';
 import { systemOverview } from './overview';
 import { BadQuery } from './query';
 import { stats } from './stats';
+import { summaryWidget } from './summaryWidget';
 
 const failure = (status, code, errors) => ({
   status,
@@ -21,7 +22,9 @@ const SITE_ROUTES = new Map([
   ['diagnostics', diagnostics],
   ['stats', stats],
   ['system-overview', systemOverview],
+  ['widgets/BatterySummary', summaryWidget('battery')],
   ['widgets/Graph', graph],
+  ['widgets/SolarChargerSummary', summaryWidget('solarcharger')],
 ]);
 
 function routeSite(siteId, endpoint, { account, params, time }) {
