@@ -12,11 +12,14 @@ export function isAbsent(catalog, readingId) {
   return catalog.scannedAt !== null && !sources?.length;
 }
 
-/** Whether the broker has this reading's device, and only the portal has the reading. */
-export function isPortalOnly(catalog, readingId) {
-  const sources = catalog.readings[readingId]?.sources ?? [];
-  const device = catalog.devices[splitReadingId(readingId).deviceId];
-  return sources.length > 0 && !sources.includes('broker') && device.isOnBroker;
+/** Whether the portal has this reading, and a scan of the broker did not bring it. */
+export function isPortalOnly({ readings, devices }, readingId) {
+  const sources = readings[readingId]?.sources ?? [];
+  return (
+    sources.length > 0 &&
+    !sources.includes('broker') &&
+    Object.values(devices).some(device => device.isOnBroker)
+  );
 }
 
 /** The id under which the broker publishes the installation's GPS. */

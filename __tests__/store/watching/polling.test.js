@@ -129,19 +129,56 @@ test('the portal’s GPS, always number 0, feeds the broker’s GPS panel', asyn
   expect(phone.reading(readingId).value).toBe(48.5);
 });
 
-test('an account that is refused diagnostics polls the summary', async () => {
-  const readingId = 'system/0/Dc/Battery/Soc';
-  const phone = await startPollingPhone({
-    login: LOGINS.monitorOnly,
-    panels: [aPanel({ readingId })],
+test.each(['tank/20/Level', 'battery/279/Soc', 'solarcharger/278/Yield/Power'])(
+  'an account that is refused diagnostics still polls %s',
+  async readingId => {
+    const phone = await startPollingPhone({
+      login: LOGINS.monitorOnly,
+      panels: [aPanel({ readingId })],
+    });
+
+    phone.portal.setValue(BOAT.siteId, readingId, 33);
+    await pass(30 * SECOND);
+
+    expect(phone.reading(readingId)).toMatchObject({
+      value: 33,
+      presence: 'current',
+    });
+  },
+);
+
+describe('a reading that only the portal has', () => {
+  const LATITUDE = 'gps/0/Position/Latitude';
+
+  async function startWithPortalGps() {
+    const phone = await startPhone({
+      panels: [aPanel({ readingId: LATITUDE })],
+    });
+    const record = {
+      dbusServiceType: 'gps',
+      instance: 0,
+      dbusPath: '/Position/Latitude',
+      rawValue: 48.5,
+      timestamp: START_TIME / SECOND,
+    };
+    const body = { records: [record], num_records: 1 };
+    phone.portal.removeDevice(siteId, 'gps/1');
+    phone.portal.answerNext('diagnostics', { body }, Infinity);
+    await phone.scan();
+    return phone;
+  }
+
+  test('is polled beside the live feed', async () => {
+    const phone = await startWithPortalGps();
+
+    expect(phone.status()).toBe('live');
+    expect(phone.reading(LATITUDE).value).toBe(48.5);
   });
 
-  phone.portal.setValue(BOAT.siteId, readingId, 33);
-  await pass(30 * SECOND);
+  test('shows its age', async () => {
+    const phone = await startWithPortalGps();
 
-  expect(phone.reading(readingId)).toMatchObject({
-    value: 33,
-    presence: 'current',
+    expect(phone.reading(LATITUDE).measuredAt).toBe(START_TIME);
   });
 });
 
