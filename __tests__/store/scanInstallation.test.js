@@ -225,3 +225,13 @@ test('a position that the summary gives without a time is listed', async () => {
 
   expect(measuredAt).toHaveProperty(['gps/0/Position/Latitude'], null);
 });
+
+test('a portal that hangs holds the broker’s readings back for only 10 s', async () => {
+  const phone = await startPhone();
+  phone.portal.timeOut();
+
+  scanInstallation(phone.runtime, selectInstallation(phone.state()));
+  await pass(11 * SECOND);
+
+  expect(sourcesOf(phone, CHARGE)).toEqual(['broker']);
+});

@@ -1,4 +1,4 @@
-import { MAX_READINGS } from '../config/constants';
+import { MAX_READINGS, SECOND } from '../config/constants';
 import { joinSources } from '../services/discovery';
 import { brokerGpsId, mergeScan } from '../utils/catalog';
 import { splitReadingId } from '../utils/readingId';
@@ -6,6 +6,9 @@ import { catalogScanned, selectCatalog } from './slices/catalogs';
 import { selectInstallationId } from './slices/connection';
 import { selectPanelsByReading } from './slices/dashboards';
 import { pollOnce } from './watching/polls';
+
+/** How long a scan that has the broker's readings waits for the portal's. */
+const PORTAL_GRACE = 10 * SECOND;
 
 /**
  * Asks the portal and the broker what the installation has, and updates its
@@ -45,8 +48,9 @@ export async function scanInstallation(runtime, installation) {
 async function askBoth(runtime, installation) {
   const { store, watcher } = runtime;
   const catalog = selectCatalog(store.getState());
+  const requests = new AbortController();
   // Not through polling's query, which is cancelled when the feed returns.
-  const polled = pollOnce(runtime, installation).then(
+  const polled = pollOnce(runtime, installation, requests.signal).then(
     poll => ({ poll }),
     pollError => ({ poll: null, pollError }),
   );
@@ -56,7 +60,12 @@ async function askBoth(runtime, installation) {
     ? knownDeviceIds(catalog, (await polled).poll)
     : brokerDeviceIds(catalog);
   const broker = await watcher.scanBroker(deviceIds);
-  return { ...(await polled), broker };
+  const graceTimer = broker?.values.size
+    ? setTimeout(() => requests.abort(), PORTAL_GRACE)
+    : null;
+  const fromPortal = await polled;
+  clearTimeout(graceTimer);
+  return { ...fromPortal, broker };
 }
 
 function brokerDeviceIds({ devices }) {
