@@ -49,3 +49,15 @@ test('the tail of an earlier full publish does not pass for the whole', async ()
 
   expect((await scan).values.has(CHARGE)).toBe(true);
 });
+
+test('a first scan outlasts the full publish that connecting asked for', async () => {
+  const { feed, send } = openFeed();
+  const scan = feed.scan([]);
+
+  send(LEVEL, END);
+  await jest.advanceTimersByTimeAsync(SECOND);
+  send(CHARGE, LEVEL, END);
+  await jest.advanceTimersByTimeAsync(SECOND);
+
+  expect((await scan).values.has(CHARGE)).toBe(true);
+});

@@ -1,9 +1,9 @@
 import mqtt from 'mqtt';
 import { v4 as uuid } from 'uuid';
 import { SECOND } from '../../config/constants';
+import { SERIAL } from './filters';
 import { decodePayload } from './payload';
 
-const SERIAL = 'system/0/Serial';
 const WITHOUT_REPUBLISH = '{"keepalive-options":["suppress-republish"]}';
 const FRAMING_BYTES = 8;
 
@@ -55,8 +55,7 @@ export function createBroker({ connect: openSocket = mqtt.connect, url } = {}) {
     client.on('message', (topic, payload, { retain }) => {
       listener.onTraffic(topic.length + payload.length + FRAMING_BYTES);
       const id = topic.slice(prefix.length);
-      // The serial can come from a gateway that is off, so it tells nothing.
-      if (!isClosed && topic.startsWith(prefix) && id !== SERIAL) {
+      if (!isClosed && topic.startsWith(prefix)) {
         listener.onMessage({
           id,
           value: decodePayload(payload),

@@ -16,12 +16,13 @@ const PATIENCE_AFTER_END = 0.4 * SECOND;
  */
 export function scanBroker(
   connection,
-  { dataSaver, deviceIds, hasHeartbeat },
+  { dataSaver, deviceIds, hasHeartbeat, isPublishing },
   onDone,
 ) {
   const awaited = new Set(deviceIds);
   const seen = new Set();
   const values = new Map();
+  let endsToCome = isPublishing ? 2 : 1;
   let timer = null;
 
   function finish(isComplete) {
@@ -31,8 +32,8 @@ export function scanBroker(
 
   function finishWhenQuiet() {
     const hasEnded = seen.has(FULL_PUBLISH_END);
-    // The end marker may belong to an earlier request, with ours still coming.
-    const looksWhole = hasEnded && awaited.size === 0;
+    // An end marker may belong to another request, with ours still coming.
+    const looksWhole = endsToCome <= 0 && awaited.size === 0;
     clearTimeout(timer);
     timer = setTimeout(
       () => {
@@ -56,7 +57,10 @@ export function scanBroker(
     if (isListed(id) || isNamingReading(id)) {
       values.set(id, { value, at: isRetained ? null : Date.now() });
     }
-    if (!seen.has(id)) {
+    if (id === FULL_PUBLISH_END) {
+      endsToCome -= 1;
+    }
+    if (id === FULL_PUBLISH_END || !seen.has(id)) {
       seen.add(id);
       awaited.delete(splitReadingId(id).deviceId);
       finishWhenQuiet();

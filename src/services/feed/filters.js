@@ -1,5 +1,6 @@
 export const EVERYTHING = '#';
 export const HEARTBEAT = 'heartbeat';
+export const SERIAL = 'system/0/Serial';
 export const FULL_PUBLISH_END = 'full_publish_completed';
 
 /** Where devices publish their alarms and error codes. */

@@ -1,11 +1,11 @@
 import { SECOND } from '../../config/constants';
 import { isAlarmReading } from '../../utils/deviceAlarms';
-import { ALARM_FILTERS, HEARTBEAT } from './filters';
+import { ALARM_FILTERS, FULL_PUBLISH_END, HEARTBEAT, SERIAL } from './filters';
 
 // In seconds. They are counted, not read off the clock, which can be changed.
 const KEEPALIVE_EVERY = 30;
 const READ_EVERY = 20;
-const FIRST_READ_AFTER = 3;
+const ASK_AGAIN_AFTER = 3;
 const ANSWER_WITHIN = 10;
 const MISSED_HEARTBEATS_AFTER = 7;
 const SILENT_AFTER = 30;
@@ -18,11 +18,16 @@ const SILENT_AFTER = 30;
  * a gap cannot be seen, so every reading is asked for in rounds.
  */
 export function followGateway(connection, { readingIds, dataSaver }, listener) {
+  // What the gateway has sent on this connection, and so should be able to answer.
+  const known = new Set();
   let watched = new Set(readingIds);
   let unanswered = new Set();
   let hasHeartbeat = false;
+  let isPublishing = !dataSaver;
+  let hasAnsweredSerial = false;
   let seconds = 0;
   let quietSeconds = 0;
+  let checkReadsAt = null;
 
   function read(ids) {
     for (const id of [...ids]) {
@@ -36,7 +41,16 @@ export function followGateway(connection, { readingIds, dataSaver }, listener) {
       read(watched);
     } else {
       unanswered = new Set(watched);
+      isPublishing = true;
       connection.requestEverything();
+    }
+  }
+
+  function askOnceForIgnoredReads() {
+    const ignored = [...unanswered].filter(id => known.has(id));
+    ignored.forEach(id => known.delete(id));
+    if (ignored.length > 0) {
+      askForEverything();
     }
   }
 
@@ -53,8 +67,11 @@ export function followGateway(connection, { readingIds, dataSaver }, listener) {
       connection.keepalive();
     }
     // Old firmware that was already awake does not republish.
-    if (!dataSaver && !hasHeartbeat && seconds === FIRST_READ_AFTER) {
+    if (!dataSaver && !hasHeartbeat && seconds === ASK_AGAIN_AFTER) {
       read(unanswered);
+    }
+    if (seconds === checkReadsAt) {
+      askOnceForIgnoredReads();
     }
     if (seconds % READ_EVERY === 0) {
       read(hasHeartbeat ? unanswered : watched);
@@ -70,24 +87,53 @@ export function followGateway(connection, { readingIds, dataSaver }, listener) {
   function receive(message) {
     const { id, isGone, isRetained } = message;
     if (isRetained) {
-      return;
-    }
-    // Old firmware empties every topic as it falls asleep, with no device gone.
-    if (isGone && (dataSaver || quietSeconds >= SILENT_AFTER)) {
+      receiveRetained(id);
+    } else if (id === SERIAL) {
+      receiveSerial();
+    } else if (isGone && (dataSaver || quietSeconds >= SILENT_AFTER)) {
+      // Old firmware empties every topic as it falls asleep, with no device gone.
       listener.onUnanswered([id]);
-      return;
+    } else {
+      receiveLive(message);
     }
+  }
 
-    const followsGap =
-      quietSeconds >= (hasHeartbeat ? MISSED_HEARTBEATS_AFTER : SILENT_AFTER);
-    quietSeconds = 0;
-    hasHeartbeat ||= id === HEARTBEAT && !dataSaver;
-    if (followsGap) {
+  // A retained value may be of any age. Watched readings are read in any case.
+  function receiveRetained(id) {
+    if (!dataSaver && isAlarmReading(id)) {
+      connection.read(id);
+    }
+  }
+
+  // The serial vouches for no value, but a gateway that restarts sends only that.
+  function receiveSerial() {
+    if (isAfterGap() && !hasAnsweredSerial) {
+      hasAnsweredSerial = true;
       askForEverything();
     }
+  }
+
+  function receiveLive(message) {
+    const { id } = message;
+    if (id === FULL_PUBLISH_END) {
+      isPublishing = false;
+    }
+    if (isAfterGap()) {
+      askForEverything();
+    }
+    quietSeconds = 0;
+    hasAnsweredSerial = false;
+    hasHeartbeat ||= id === HEARTBEAT && !dataSaver;
+    known.add(id);
     unanswered.delete(id);
     const isFollowed = watched.has(id) || (!dataSaver && isAlarmReading(id));
     listener.onHeard(isFollowed ? message : null);
+  }
+
+  function isAfterGap() {
+    return (
+      quietSeconds >= (hasHeartbeat ? MISSED_HEARTBEATS_AFTER : SILENT_AFTER)
+    );
   }
 
   function watch(ids) {
@@ -99,17 +145,23 @@ export function followGateway(connection, { readingIds, dataSaver }, listener) {
       removed.forEach(id => unanswered.delete(id));
       connection.unsubscribe(removed);
     }
-    subscribe(added, () => read(added.filter(id => watched.has(id))));
+    subscribe(added, () => {
+      read(added.filter(id => watched.has(id)));
+      checkReadsAt = seconds + ASK_AGAIN_AFTER;
+    });
   }
 
   const ticker = setInterval(tick, SECOND);
-  const alwaysOn = dataSaver ? [] : [HEARTBEAT, ...ALARM_FILTERS];
+  const alwaysOn = dataSaver
+    ? []
+    : [HEARTBEAT, SERIAL, FULL_PUBLISH_END, ...ALARM_FILTERS];
   subscribe([...alwaysOn, ...readingIds], askForEverything);
 
   return {
     receive,
     watch,
-    hasHeartbeat: () => hasHeartbeat,
+    /** `isPublishing`: a full publish that we asked for has not ended yet. */
+    state: () => ({ hasHeartbeat, isPublishing }),
     stop: () => clearInterval(ticker),
   };
 }

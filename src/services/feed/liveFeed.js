@@ -84,10 +84,9 @@ export function startLiveFeed({ broker, login, dataSaver }, listener) {
   function startWantedScan() {
     if (wantedScan && gateway) {
       const { deviceIds } = wantedScan;
-      const hasHeartbeat = gateway.hasHeartbeat();
       runningScan = scanBroker(
         connection,
-        { dataSaver, deviceIds, hasHeartbeat },
+        { dataSaver, deviceIds, ...gateway.state() },
         endScan,
       );
     }
