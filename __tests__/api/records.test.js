@@ -51,6 +51,24 @@ test.each([
   },
 );
 
+test.each([
+  ['vebus', '/State', '9', 9],
+  ['tank', '/CustomName', '2', '2'],
+  ['watermaker', '/Step', 'Rinse', 'Rinse'],
+])(
+  '%s%s written as the text %p is %p',
+  (dbusServiceType, dbusPath, rawValue, value) => {
+    const [record] = recordsOf({
+      dbusServiceType,
+      dbusPath,
+      rawValue,
+      formatWithUnit: '%s',
+    });
+
+    expect(record.value).toBe(value);
+  },
+);
+
 test.each([null, '', ' ', undefined, false])(
   '%p is no value, and not 0',
   rawValue => {

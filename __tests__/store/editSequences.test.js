@@ -31,13 +31,11 @@ const sequences = fc.array(
     step('deletePanel', panelId),
     step('movePanel', panelId, sectionId),
     step('placePanel', panelId, place),
-    step('orderPanels', fc.array(panelId)),
     step(
       'saveSection',
       sectionId.map(id => ({ id, name: id })),
     ),
     step('placeSection', sectionId, place),
-    step('orderSections', fc.array(sectionId)),
     step('deleteSection', sectionId, fc.record({ withPanels: fc.boolean() })),
     step('setColumns', fc.constantFrom(1, 2)),
   ),

@@ -1,6 +1,7 @@
+import { MINUTE } from '../../src/config/constants';
 import showers from './tiles/showers.png';
 
-const SWEEP_INTERVAL = 5 * 60_000;
+const SWEEP_INTERVAL = 5 * MINUTE;
 
 // In degrees of latitude: how far east each front lies, and half its width.
 // One is overhead; the others show once the map spans a whole country.

@@ -1,4 +1,6 @@
-const REPORT_INTERVAL = 10 * 60_000;
+import { MINUTE } from '../../src/config/constants';
+
+const REPORT_INTERVAL = 10 * MINUTE;
 
 // Showers, to go with the picture of the fake radar.
 const SHOWERY_DAY = {

@@ -1,3 +1,4 @@
+import { sum } from '../utils/arithmetic';
 import { endpoints } from './endpoints';
 import { integerOf, rowsOf, textOf, timeOf } from './fields';
 import { PortalError } from './PortalError';
@@ -50,9 +51,6 @@ function brokerHostOf(row, portalId) {
   if (named) {
     return named[1];
   }
-  const codeSum = [...portalId.toLowerCase()].reduce(
-    (sum, letter) => sum + letter.charCodeAt(0),
-    0,
-  );
-  return `webmqtt${codeSum % BROKER_COUNT}.victronenergy.com`;
+  const codes = [...portalId.toLowerCase()].map(letter => letter.charCodeAt(0));
+  return `webmqtt${sum(codes) % BROKER_COUNT}.victronenergy.com`;
 }

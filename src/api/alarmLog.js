@@ -1,3 +1,4 @@
+import { oneLine } from '../utils/text';
 import { endpoints } from './endpoints';
 import { integerOf, rowsOf, textOf, timeOf } from './fields';
 
@@ -73,7 +74,7 @@ function toAlarm(row, clockLag) {
     id: integerOf(row.idAlarm),
     attributeId,
     instance,
-    readingId: readingIdOf(attributeId, instance),
+    readingId: alarmReadingId(attributeId, instance),
     subject,
     title: saysMore ? `${subject}: ${stateName}` : asAlarm(subject),
     deviceName: lineOf(row.customName) ?? lineOf(row.device),
@@ -85,7 +86,7 @@ function toAlarm(row, clockLag) {
   };
 }
 
-function readingIdOf(attributeId, instance) {
+function alarmReadingId(attributeId, instance) {
   const [service, path] = ALARM_PLACES.get(attributeId) ?? [];
   return service && instance !== null ? `${service}/${instance}${path}` : null;
 }
@@ -96,5 +97,6 @@ function asAlarm(subject) {
 }
 
 function lineOf(field) {
-  return textOf(field)?.replace(/\s+/g, ' ').slice(0, MAX_TEXT_LENGTH) ?? null;
+  const text = textOf(field);
+  return text && oneLine(text).slice(0, MAX_TEXT_LENGTH);
 }

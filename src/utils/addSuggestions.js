@@ -1,6 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import { addSection } from './dashboardEdits';
 import { fitGaugeLimit } from './gaugeLimit';
+import { sectionNameKey } from './sectionName';
 
 /**
  * Adds what `suggestDashboard` made to a dashboard. The owner's own panels stay
@@ -24,7 +25,7 @@ export function addSuggestions(dashboard, suggestions, unlimited) {
 
 function addToSection(dashboard, { name, panels }) {
   const existing = dashboard.sections.find(
-    section => section.name.toLowerCase() === name.toLowerCase(),
+    section => sectionNameKey(section.name) === sectionNameKey(name),
   );
   const sectionId = existing?.id ?? uuid();
   return {

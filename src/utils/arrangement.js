@@ -1,8 +1,9 @@
+import { groupBy } from './groupBy';
+
 /** A map from each section's id to its panels, in order. */
 export function panelsBySection({ sections, panels }) {
-  const groups = new Map(sections.map(({ id }) => [id, []]));
-  panels.forEach(panel => groups.get(panel.sectionId).push(panel));
-  return groups;
+  const groups = groupBy(panels, panel => panel.sectionId);
+  return new Map(sections.map(({ id }) => [id, groups.get(id) ?? []]));
 }
 
 /**

@@ -1,3 +1,4 @@
+import { describeReading } from './describeReading';
 import { splitReadingId } from './readingId';
 
 /**
@@ -6,20 +7,36 @@ import { splitReadingId } from './readingId';
  */
 export const EMPTY_CATALOG = { devices: {}, readings: {}, scannedAt: null };
 
+const sourcesOf = (catalog, readingId) =>
+  catalog.readings[readingId]?.sources ?? [];
+
+/** Whether any source lists this reading. */
+export function hasReading(catalog, readingId) {
+  return sourcesOf(catalog, readingId).length > 0;
+}
+
 /** Whether a scan has shown that the installation lacks this reading. */
 export function isAbsent(catalog, readingId) {
-  const sources = catalog.readings[readingId]?.sources;
-  return catalog.scannedAt !== null && !sources?.length;
+  return catalog.scannedAt !== null && !hasReading(catalog, readingId);
+}
+
+/** Whether the portal has this reading, so that a poll brings it. */
+export function isOnPortal(catalog, readingId) {
+  return sourcesOf(catalog, readingId).some(source => source !== 'broker');
 }
 
 /** Whether the portal has this reading, and a scan of the broker did not bring it. */
-export function isPortalOnly({ readings, devices }, readingId) {
-  const sources = readings[readingId]?.sources ?? [];
+export function isPortalOnly(catalog, readingId) {
   return (
-    sources.length > 0 &&
-    !sources.includes('broker') &&
-    Object.values(devices).some(device => device.isOnBroker)
+    hasReading(catalog, readingId) &&
+    !sourcesOf(catalog, readingId).includes('broker') &&
+    Object.values(catalog.devices).some(device => device.isOnBroker)
   );
+}
+
+/** `describeReading`, with what the portal says of the reading. */
+export function infoOf(catalog, readingId) {
+  return describeReading(readingId, catalog.readings[readingId]?.attribute);
 }
 
 /** The id under which the broker publishes the installation's GPS. */
@@ -55,14 +72,14 @@ export function mergeScan(catalog, scan, keptIds) {
     };
   }
 
-  const devices = devicesOf(readings, catalog.devices);
+  const devices = devicesBehind(readings, catalog.devices);
   for (const fact of scan.facts.filter(({ id }) => devices[id])) {
     devices[fact.id] = { ...devices[fact.id], ...fact };
   }
   return { devices, readings, scannedAt: scan.at };
 }
 
-function devicesOf(readings, knownDevices) {
+function devicesBehind(readings, knownDevices) {
   const devices = {};
   for (const [readingId, { sources }] of Object.entries(readings)) {
     const { deviceId: id, service, instance } = splitReadingId(readingId);

@@ -1,8 +1,7 @@
 import { roundTo } from './rounding';
-import { THRESHOLD_FIELDS } from './thresholds';
+import { LIMIT_FIELDS } from './thresholds';
 import { convert, defaultDecimals, unitsOf } from './units';
 
-const SCALE_FIELDS = ['min', 'max', ...THRESHOLD_FIELDS];
 const SHORT_DIGITS = 5;
 const DECIMALS_TO_TRY = [0, 1, 2, 3, 4, 5, 6];
 
@@ -36,7 +35,7 @@ export function convertPanel(draft, info, newUnit) {
   if (newUnit === draft.unit || !unitsOf(info.quantity).includes(newUnit)) {
     return draft;
   }
-  const fields = SCALE_FIELDS.filter(field => Number.isFinite(draft[field]));
+  const fields = LIMIT_FIELDS.filter(field => Number.isFinite(draft[field]));
   const limits = fields.map(field =>
     convert(draft[field], draft.unit, newUnit),
   );

@@ -42,18 +42,14 @@ export function movePanel(dashboard, panelId, sectionId) {
     : dashboard;
 }
 
-/** Puts the named panels in this order, in the places that they hold now. */
-export function orderPanels(dashboard, panelIds) {
-  return { ...dashboard, panels: reorder(dashboard.panels, panelIds) };
-}
-
 /** Moves the panel to `index` among those of its section. */
 export function placePanel(dashboard, panelId, index) {
   const moved = dashboard.panels.find(({ id }) => id === panelId);
   const siblings = dashboard.panels.filter(
     ({ sectionId }) => sectionId === moved?.sectionId,
   );
-  return orderPanels(dashboard, idsWithMoved(siblings, panelId, index));
+  const ids = idsWithMoved(siblings, panelId, index);
+  return { ...dashboard, panels: reorder(dashboard.panels, ids) };
 }
 
 export function addSection(dashboard, { id, name }) {
@@ -73,13 +69,9 @@ export function changeSection(dashboard, sectionId, changes) {
   return { ...dashboard, sections };
 }
 
-export function orderSections(dashboard, sectionIds) {
-  return { ...dashboard, sections: reorder(dashboard.sections, sectionIds) };
-}
-
 export function placeSection(dashboard, sectionId, index) {
   const ids = idsWithMoved(dashboard.sections, sectionId, index);
-  return orderSections(dashboard, ids);
+  return { ...dashboard, sections: reorder(dashboard.sections, ids) };
 }
 
 /**
@@ -139,6 +131,7 @@ function without(items, id) {
   return items.filter(item => item.id !== id);
 }
 
+// Puts the named items in this order, in the places that they hold now.
 function reorder(items, ids) {
   const itemsById = new Map(items.map(item => [item.id, item]));
   const named = new Set(ids.filter(id => itemsById.has(id)));

@@ -1,3 +1,5 @@
+import { panelsBySection } from './arrangement';
+
 /**
  * A dashboard as the rows of a list: for each section `{type: 'heading',
  * section, panels}`, then its panels a row at a time, or one row of type
@@ -7,8 +9,9 @@ export function dashboardRows({ columns, sections, panels }) {
   if (panels.length === 0) {
     return [];
   }
+  const panelsOf = panelsBySection({ sections, panels });
   return sections.flatMap(section => {
-    const own = panels.filter(panel => panel.sectionId === section.id);
+    const own = panelsOf.get(section.id);
     const heading = { type: 'heading', key: section.id, section, panels: own };
     if (section.collapsed) {
       return [heading];

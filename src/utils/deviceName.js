@@ -5,6 +5,7 @@ import {
   TEMPERATURE_TYPES,
 } from '../config/readings/states';
 import { pathWords } from './pathWords';
+import { oneLine } from './text';
 
 const KIND_NAMES = new Map([
   ['tank', FLUID_TYPES],
@@ -23,12 +24,11 @@ export function deviceType(service) {
   return { label, icon, rank };
 }
 
-const oneLine = text =>
-  typeof text === 'string' ? text.replace(/\s+/g, ' ').trim() : '';
+const tidyName = name => (typeof name === 'string' ? oneLine(name) : '');
 
 /** The name or the fluid or sensor type that the owner chose, else ''. */
 export function ownName({ service, customName, kind }) {
-  return oneLine(customName) || KIND_NAMES.get(service)?.[kind] || '';
+  return tidyName(customName) || KIND_NAMES.get(service)?.[kind] || '';
 }
 
 export function deviceName(device) {
@@ -36,7 +36,7 @@ export function deviceName(device) {
   if (device.service === 'system') {
     return label;
   }
-  const product = oneLine(device.productName);
+  const product = tidyName(device.productName);
   return ownName(device) || (product ? `${product} ${device.instance}` : label);
 }
 

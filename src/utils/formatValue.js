@@ -4,9 +4,9 @@ import { defaultDecimals, toPanelUnit } from './units';
 export const NO_VALUE = '–';
 
 const MAX_TEXT_LENGTH = 80;
-const MINUTE = 60;
-const HOUR = 3600;
-const DAY = 86400;
+const MINUTE_SECONDS = 60;
+const HOUR_SECONDS = 3600;
+const DAY_SECONDS = 86400;
 
 /** Fixed decimals and no grouping. Not Intl, which is slow on Hermes. */
 export function formatNumber(number, decimals = 0) {
@@ -31,13 +31,25 @@ export function formatDuration(seconds) {
   if (total < 0) {
     return `-${formatDuration(-total)}`;
   }
-  if (total >= DAY) {
-    return twoParts(total / DAY, 'd', (total % DAY) / HOUR, 'h');
+  if (total >= DAY_SECONDS) {
+    return twoParts(
+      total / DAY_SECONDS,
+      'd',
+      (total % DAY_SECONDS) / HOUR_SECONDS,
+      'h',
+    );
   }
-  if (total >= HOUR) {
-    return twoParts(total / HOUR, 'h', (total % HOUR) / MINUTE, 'min');
+  if (total >= HOUR_SECONDS) {
+    return twoParts(
+      total / HOUR_SECONDS,
+      'h',
+      (total % HOUR_SECONDS) / MINUTE_SECONDS,
+      'min',
+    );
   }
-  return total >= MINUTE ? `${Math.floor(total / MINUTE)} min` : `${total} s`;
+  return total >= MINUTE_SECONDS
+    ? `${Math.floor(total / MINUTE_SECONDS)} min`
+    : `${total} s`;
 }
 
 const stateWord = (code, states) => states?.[code] ?? `Unknown (${code})`;

@@ -25,10 +25,8 @@ const DIALS = {
 
 const xy = ({ x, y }) => `${x.toFixed(2)} ${y.toFixed(2)}`;
 
-export const isDial = kind => kind in DIALS;
-
 export function gaugeShape(kind, width) {
-  return isDial(kind) ? dialShape(DIALS[kind], width) : barShape(width);
+  return kind in DIALS ? dialShape(DIALS[kind], width) : barShape(width);
 }
 
 function dialShape({ start, sweep }, size) {

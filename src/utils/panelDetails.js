@@ -1,6 +1,7 @@
 import { DAY } from '../config/constants';
 import { formatValueAge, formatClock } from './formatTime';
 import { valueLabel } from './formatValue';
+import { shortList } from './text';
 
 const LIMITS_HIGH_TO_LOW = [
   { field: 'critHigh', level: 'critical', rule: 'Critical at or above' },
@@ -28,9 +29,7 @@ export function limitLines(panel, info) {
 
 function stateNames(codes, info) {
   const names = [...new Set(codes.map(code => valueLabel(code, info)))];
-  const named = names.slice(0, MOST_STATES_NAMED).join(', ');
-  const others = names.length - MOST_STATES_NAMED;
-  return others > 0 ? `${named} and ${others} more` : named;
+  return shortList(names, MOST_STATES_NAMED);
 }
 
 /** When a reading's value was measured, or null when it has none. */

@@ -1,15 +1,13 @@
 import { convertPanel } from './convertPanel';
 import { MAX_NAME_LENGTH, panelSchema } from './panelSchema';
 import { numberToText, parseNumber } from './parseNumber';
-import { THRESHOLD_FIELDS, thresholdErrors } from './thresholds';
+import { LIMIT_FIELDS, THRESHOLD_FIELDS, thresholdErrors } from './thresholds';
 import { convert } from './units';
 
 /*
  * The editor's form values are a panel without `id` and `favourite`, whose
  * range and thresholds are text.
  */
-
-export const LIMIT_FIELDS = ['min', 'max', ...THRESHOLD_FIELDS];
 
 const eachOf = (fields, valueOf) =>
   Object.fromEntries(fields.map(field => [field, valueOf(field)]));

@@ -1,5 +1,6 @@
 import { PANEL_KINDS } from '../config/panelKinds';
 import { isGauge } from './gaugeLimit';
+import { groupBy } from './groupBy';
 import { hasHistory } from './hasHistory';
 import { THRESHOLD_FIELDS } from './thresholds';
 import { unitsOf } from './units';
@@ -28,10 +29,10 @@ export function panelOptions(info, attribute, value) {
 
 /** `[{word, codes}]`, as several codes can share a word. */
 function stateChoices(states) {
-  const codesByWord = new Map();
-  for (const [code, word] of Object.entries(states)) {
-    codesByWord.set(word, [...(codesByWord.get(word) ?? []), Number(code)]);
-  }
+  const codesByWord = groupBy(
+    Object.keys(states).map(Number),
+    code => states[code],
+  );
   return [...codesByWord].map(([word, codes]) => ({ word, codes }));
 }
 
@@ -39,6 +40,6 @@ function stateChoices(states) {
 export function canAlert(panel) {
   return (
     panel.alertStates.length > 0 ||
-    THRESHOLD_FIELDS.some(field => panel[field] !== null)
+    THRESHOLD_FIELDS.some(field => Number.isFinite(panel[field]))
   );
 }

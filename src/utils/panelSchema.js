@@ -1,10 +1,11 @@
 import { array, boolean, number, object, string, ValidationError } from 'yup';
 import { PANEL_KINDS } from '../config/panelKinds';
 import { isListed, splitReadingId } from './readingId';
+import { oneLine } from './text';
 import { thresholdErrors } from './thresholds';
 
 export const MAX_NAME_LENGTH = 40;
-export const MAX_UNIT_LENGTH = 16;
+const MAX_UNIT_LENGTH = 16;
 export const MAX_DECIMALS = 3;
 
 const MAX_ID_LENGTH = 256;
@@ -12,13 +13,11 @@ const MAX_LIMIT = 1e12;
 const MAX_HOLD_SECONDS = 3600;
 const MAX_ALERT_STATES = 1000;
 
-const oneLine = () =>
-  string().transform(text =>
-    typeof text === 'string' ? text.replace(/\s+/g, ' ').trim() : text,
-  );
+const line = () =>
+  string().transform(text => (typeof text === 'string' ? oneLine(text) : text));
 
 const name = () =>
-  oneLine().max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`);
+  line().max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`);
 
 const limit = () =>
   number()
@@ -59,7 +58,7 @@ export const panelSchema = object({
     .required()
     .oneOf(PANEL_KINDS.map(({ kind }) => kind)),
   label: name().required('Enter a label'),
-  unit: oneLine()
+  unit: line()
     .defined()
     .max(MAX_UNIT_LENGTH, `Use at most ${MAX_UNIT_LENGTH} characters`),
   decimals: number().required().integer().min(0).max(MAX_DECIMALS),

@@ -1,4 +1,5 @@
 import { GAP, GUTTER } from '../config/layout';
+import { clamp } from './arithmetic';
 
 const NARROW_CARD = 160;
 const WIDE_CARD = 260;
@@ -6,8 +7,6 @@ const LARGEST_DIAL = 168;
 const TABLET_ZOOM = 1.25;
 // What a label needs, at the usual text size, for one long word.
 const LABEL_WIDTH = 88;
-
-const clamp = (value, low, high) => Math.min(Math.max(value, low), high);
 
 /**
  * The sizes inside a panel that is `width` wide. Its words follow the phone's

@@ -1,5 +1,5 @@
 import { valueLabel } from './formatValue';
-import { THRESHOLD_FIELDS } from './thresholds';
+import { canAlert } from './panelOptions';
 
 /** The word and icon of each look, and its colours by their names in the theme. */
 export const LOOKS = {
@@ -47,10 +47,6 @@ export function lookOf({ presence, level }) {
   return presence === 'current' ? (level ?? 'noValue') : presence;
 }
 
-const hasLimits = panel =>
-  panel.alertStates?.length > 0 ||
-  THRESHOLD_FIELDS.some(field => Number.isFinite(panel[field]));
-
 /**
  * The key in `LOOKS` for the badge under a panel's value. Only a value that is
  * held to limits is called normal. Without limits a live value is up to date,
@@ -58,7 +54,7 @@ const hasLimits = panel =>
  */
 export function badgeOf(panel, condition) {
   const look = lookOf(condition);
-  if (look !== 'normal' || hasLimits(panel)) {
+  if (look !== 'normal' || canAlert(panel)) {
     return look;
   }
   return condition.measuredAt ? null : 'upToDate';

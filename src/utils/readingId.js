@@ -1,4 +1,5 @@
 import { SERVICES } from '../config/readings';
+import { PHASES } from '../config/readings/types';
 import {
   UNLISTED_BRANCHES,
   UNLISTED_ENDINGS,
@@ -6,6 +7,9 @@ import {
   UNLISTED_SERVICES,
   UNLISTED_WORDS,
 } from '../config/readings/unlisted';
+
+/** The device under which the gateway publishes its own sums. */
+export const SYSTEM = 'system/0';
 
 const MAX_ID_LENGTH = 200;
 // An id becomes part of a topic, so this leaves no room for a wildcard.
@@ -28,6 +32,11 @@ export function splitReadingId(id) {
     instance: number >= 0 && String(number) === instance ? number : instance,
     path: id.slice(deviceId.length),
   };
+}
+
+/** The ids of one reading on each phase: `<root>/L1/<leaf>` and so on. */
+export function onEachPhase(root, leaf) {
+  return PHASES.map(phase => `${root}/${phase}/${leaf}`);
 }
 
 function isPlumbing(service, path) {

@@ -7,7 +7,7 @@ export function searchable(text) {
     .toLowerCase();
 }
 
-/** A test for whether `searchable` text holds every word that was typed. */
+/** Gives a function that tells whether `searchable` text holds every word that was typed. */
 export function matcherFor(query) {
   const words = searchable(query).split(/\s+/).filter(Boolean);
   return text => words.every(word => text.includes(word));

@@ -1,9 +1,9 @@
+import { infoOf } from './catalog';
 import { splitReadingId } from './readingId';
 import { roundTo } from './rounding';
 import { suggestLabel } from './suggest/labels';
 import { suggestScale } from './suggest/scale';
-import { infoOf } from './suggest/system';
-import { THRESHOLD_FIELDS, thresholdErrors } from './thresholds';
+import { LIMIT_FIELDS, PLAIN_LIMITS, thresholdErrors } from './thresholds';
 import { defaultDecimals, defaultUnit, toPanelUnit } from './units';
 
 // Long enough for a tank to stop sloshing.
@@ -18,15 +18,6 @@ const FAULT_WORDS = [
   'Wired in reverse',
 ];
 
-const PLAIN_LIMITS = {
-  min: 0,
-  max: 100,
-  critLow: null,
-  warnLow: null,
-  warnHigh: null,
-  critHigh: null,
-};
-
 /** The range and thresholds in the panel's unit, as a person would type them. */
 function limitsIn(unit, scale, info) {
   const span =
@@ -37,7 +28,7 @@ function limitsIn(unit, scale, info) {
       ? limit
       : roundTo(toPanelUnit(limit, info, unit), decimals);
   const limits = Object.fromEntries(
-    ['min', 'max', ...THRESHOLD_FIELDS].map(field => [
+    LIMIT_FIELDS.map(field => [
       field,
       Number.isFinite(scale[field]) ? convert(scale[field]) : null,
     ]),

@@ -20,6 +20,19 @@ const THRESHOLD_NAMES = {
 /** In the order that their values must have. */
 export const THRESHOLD_FIELDS = Object.keys(THRESHOLD_NAMES);
 
+/** Every number of a panel that is in the panel's own unit. */
+export const LIMIT_FIELDS = ['min', 'max', ...THRESHOLD_FIELDS];
+
+/** A range that tells nothing of its reading, and no thresholds. */
+export const PLAIN_LIMITS = {
+  min: 0,
+  max: 100,
+  critLow: null,
+  warnLow: null,
+  warnHigh: null,
+  critHigh: null,
+};
+
 const isSet = Number.isFinite;
 const hasStates = info => info.format === 'state' || info.format === 'flags';
 

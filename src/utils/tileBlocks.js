@@ -4,7 +4,7 @@ import { panelsBySection } from './arrangement';
  * A sortable grid mounts all its tiles at once, so a longer section is cut into
  * blocks of this many. It is even, to fill rows of two.
  */
-export const TILES_PER_BLOCK = 40;
+const TILES_PER_BLOCK = 40;
 
 /**
  * Lays the edit mode out, without measuring, as `[{key, section, panels, start,

@@ -14,8 +14,6 @@ const UNIT_BY_SPELLING = new Map([
   ),
 ]);
 
-const NUMERIC_TEXT = /^\s*-?\d+(\.\d+)?(e[+-]?\d+)?\s*$/i;
-
 /** The units that a panel of this quantity can use. */
 export function unitsOf(quantity) {
   if (quantity === 'duration') {
@@ -70,7 +68,12 @@ export function standardUnit(text) {
   return UNIT_BY_SPELLING.get(trimmed.toLowerCase()) ?? trimmed;
 }
 
-function measurementInBaseUnit(number, unit, info) {
+/**
+ * A number from the portal in the broker's unit. Null when its own unit leaves
+ * doubt: no number is better than a wrong one.
+ */
+export function toBaseUnit(number, portalUnit, info) {
+  const unit = standardUnit(portalUnit);
   if (unit === info.unit || info.unit === '') {
     return number;
   }
@@ -81,20 +84,4 @@ function measurementInBaseUnit(number, unit, info) {
   const isSameQuantity =
     info.quantity && UNITS.get(unit)?.quantity === info.quantity;
   return isSameQuantity ? convert(number, unit, info.unit) : null;
-}
-
-/**
- * A value from the portal, which may write a number as text, in the broker's
- * unit. Null when its unit leaves doubt: no number is better than a wrong one.
- */
-export function toBaseUnit(value, portalUnitText, info) {
-  if (info.format === 'text') {
-    return value ?? null;
-  }
-  const isText = typeof value === 'string';
-  const number = isText && NUMERIC_TEXT.test(value) ? Number(value) : value;
-  if (!Number.isFinite(number)) {
-    return isText && info.format === 'any' ? value : null;
-  }
-  return measurementInBaseUnit(number, standardUnit(portalUnitText), info);
 }

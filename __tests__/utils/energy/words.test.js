@@ -1,6 +1,12 @@
 import { energyLabel } from '../../../src/utils/energy/dayWords';
-import { partWords, powerLabel } from '../../../src/utils/energy/flowWords';
+import { partWords } from '../../../src/utils/energy/flowWords';
 import { changeLabel } from '../../../src/utils/energy/nightWords';
+
+const wordsOf = (fields, isLoad = false) =>
+  partWords(
+    { presence: 'current', measuredAt: null, ...fields },
+    { isLoad, now: 0 },
+  );
 
 test.each([
   [null, '–'],
@@ -8,7 +14,7 @@ test.each([
   [999.6, '1.00 kW'],
   [12600, '12.6 kW'],
 ])('%p watts read "%s"', (watts, label) => {
-  expect(powerLabel(watts)).toBe(label);
+  expect(wordsOf({ value: watts }).power).toBe(label);
 });
 
 test.each([
@@ -24,9 +30,7 @@ test.each([
   ['shore', false, 'Exporting'],
   ['dcLoads', true, 'Feeding in'],
 ])('power that runs back through %s is put in words', (id, isLoad, note) => {
-  const part = { id, value: -300, presence: 'current', measuredAt: null };
-
-  expect(partWords(part, { isLoad, now: 0 }).note).toBe(note);
+  expect(wordsOf({ id, value: -300 }, isLoad).note).toBe(note);
 });
 
 test('a night’s drop agrees with the rounded charges beside it', () => {

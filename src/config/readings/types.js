@@ -69,7 +69,9 @@ export const relay = state({ 0: 'Open', 1: 'Closed' });
 /** Joins the rows that `rowsOf` makes for each item. */
 export const each = (items, rowsOf) => Object.assign({}, ...items.map(rowsOf));
 
-export const eachPhase = rowsOf => each(['L1', 'L2', 'L3'], rowsOf);
+export const PHASES = ['L1', 'L2', 'L3'];
+
+export const eachPhase = rowsOf => each(PHASES, rowsOf);
 
 export const range = (first, last) =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index);

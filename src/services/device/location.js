@@ -1,10 +1,11 @@
 import Geolocation from '@react-native-community/geolocation';
+import { MINUTE, SECOND } from '../../config/constants';
 
 // Weather and a distance need no more than the neighbourhood.
 const COARSE_FIX = {
   enableHighAccuracy: false,
-  maximumAge: 5 * 60_000,
-  timeout: 15_000,
+  maximumAge: 5 * MINUTE,
+  timeout: 15 * SECOND,
 };
 
 /** The phone's position. It never prompts: ask `permissions` first. */

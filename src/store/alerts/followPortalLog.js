@@ -1,7 +1,7 @@
 import { fetchAlarmLog } from '../../api/alarmLog';
 import { SECOND } from '../../config/constants';
 import { observe } from '../observe';
-import { selectCanAskPortal } from '../selectors/status';
+import { selectCanWatch } from '../selectors/status';
 import { portalLogRead, selectPortalLog } from '../slices/alerts';
 import { selectInstallation, selectInstallationId } from '../slices/connection';
 import { reviewPortalAlarms } from './portalAlarms';
@@ -20,9 +20,9 @@ export function followPortalLog(runtime) {
 }
 
 function selectReadingKey(state) {
-  const { isActive, isOnline, tokenRevision } = state.session;
+  const { tokenRevision } = state.session;
   const id = selectInstallationId(state);
-  return id && isActive && isOnline && selectCanAskPortal(state)
+  return selectCanWatch(state)
     ? `${id}/${tokenRevision}/${selectPortalLogInterval(state)}`
     : null;
 }

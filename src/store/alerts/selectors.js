@@ -1,4 +1,5 @@
 import { MINUTE } from '../../config/constants';
+import { hasReading, isOnPortal } from '../../utils/catalog';
 import { describeAlarm } from '../../utils/deviceAlarms';
 import { deviceName } from '../../utils/deviceName';
 import { splitReadingId } from '../../utils/readingId';
@@ -17,11 +18,11 @@ export const selectAlertPanels = createSelector(selectPanels, panels =>
 /** How many alerts are on readings that only the feed brings, and no poll. */
 export const selectFeedOnlyAlertCount = createSelector(
   [selectAlertPanels, selectCatalog],
-  (panels, { readings }) =>
-    panels.filter(({ readingId }) => {
-      const sources = readings[readingId]?.sources ?? [];
-      return sources.length === 1 && sources[0] === 'broker';
-    }).length,
+  (panels, catalog) =>
+    panels.filter(
+      ({ readingId }) =>
+        hasReading(catalog, readingId) && !isOnPortal(catalog, readingId),
+    ).length,
 );
 
 /** Without a panel's alert, the installation's alarms count once they can notify. */

@@ -4,7 +4,8 @@ import {
   silenceReport,
   tokenReport,
 } from '../../utils/alerts/words';
-import { isPortalOnly } from '../../utils/catalog';
+import { isOnPortal, isPortalOnly } from '../../utils/catalog';
+import { groupBy } from '../../utils/groupBy';
 import { hasMissedUploads } from '../../utils/uploads';
 import { createSelector } from '../createSelector';
 import { selectReading, selectSample } from '../selectors/readings';
@@ -47,13 +48,8 @@ export function reviewToken(runtime) {
   ]);
 }
 
-const selectAlertReadingsByDevice = createSelector(
-  selectAlertPanels,
-  panels => {
-    const byDevice = new Map(panels.map(({ deviceId }) => [deviceId, []]));
-    panels.forEach(panel => byDevice.get(panel.deviceId).push(panel.readingId));
-    return byDevice;
-  },
+const selectAlertPanelsByDevice = createSelector(selectAlertPanels, panels =>
+  groupBy(panels, panel => panel.deviceId),
 );
 
 const selectDoubtedSensorIds = createSelector(selectTracks, tracks => {
@@ -66,7 +62,7 @@ const selectDoubtedSensorIds = createSelector(selectTracks, tracks => {
 /** Judges whether each device that an alert depends on still reports. */
 export function reviewSensors(runtime) {
   const state = runtime.store.getState();
-  const ids = [...selectAlertReadingsByDevice(state).keys()];
+  const ids = [...selectAlertPanelsByDevice(state).keys()];
   recordFindings(
     runtime,
     ids.map(id => sensorFinding(state, id)),
@@ -90,8 +86,8 @@ export function reviewHeardSensors(runtime, panels) {
 }
 
 function sensorFinding(state, sensorId) {
-  const readingIds = selectAlertReadingsByDevice(state).get(sensorId);
-  const readings = readingIds.map(id => sensorReading(state, id));
+  const panels = selectAlertPanelsByDevice(state).get(sensorId);
+  const readings = panels.map(panel => sensorReading(state, panel.readingId));
   const { level, grace } = judgeSensor(readings, state.live);
   return {
     key: `sensor/${sensorId}`,
@@ -100,7 +96,7 @@ function sensorFinding(state, sensorId) {
     facts: { sensorId },
     report: () =>
       sensorReport(
-        selectDeviceNameOf(state, readingIds[0]),
+        selectDeviceNameOf(state, panels[0].readingId),
         level !== 'normal',
       ),
   };
@@ -108,12 +104,10 @@ function sensorFinding(state, sensorId) {
 
 function sensorReading(state, readingId) {
   const catalog = selectCatalog(state);
-  const sources = catalog.readings[readingId]?.sources ?? [];
-  const isOnPortal = sources.some(source => source !== 'broker');
   return {
     presence: selectReading(state, readingId).presence,
     sampledAt: selectSample(state, readingId)?.at ?? null,
     isOnFeed: !isPortalOnly(catalog, readingId),
-    isOnPortal,
+    isOnPortal: isOnPortal(catalog, readingId),
   };
 }

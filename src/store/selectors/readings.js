@@ -1,5 +1,4 @@
-import { isAbsent, isPortalOnly } from '../../utils/catalog';
-import { describeReading } from '../../utils/describeReading';
+import { infoOf, isAbsent, isPortalOnly } from '../../utils/catalog';
 import { nameDevices } from '../../utils/deviceName';
 import { presenceOf } from '../../utils/samples';
 import { panelLevel } from '../../utils/thresholds';
@@ -32,8 +31,7 @@ const selectInfoCache = createSelector(selectCatalog, () => new Map());
 export function selectInfo(state, readingId) {
   const cache = selectInfoCache(state);
   if (!cache.has(readingId)) {
-    const { attribute } = selectCatalog(state).readings[readingId] ?? {};
-    cache.set(readingId, describeReading(readingId, attribute));
+    cache.set(readingId, infoOf(selectCatalog(state), readingId));
   }
   return cache.get(readingId);
 }

@@ -1,5 +1,5 @@
 import { connectionStatus } from '../../utils/connectionStatus';
-import { selectIsRejected } from '../slices/connection';
+import { selectInstallation, selectIsRejected } from '../slices/connection';
 
 /** 'connecting' | 'live' | 'polling' | 'stale' | 'offline' */
 export function selectStatus(state) {
@@ -23,6 +23,17 @@ export function selectMeasuredAt(state) {
 /** Whether there is a token that the portal has not rejected. */
 export function selectCanAskPortal(state) {
   return state.session.tokenRevision > 0 && !selectIsRejected(state);
+}
+
+/** Whether the app is open and online, with an installation that it may ask about. */
+export function selectCanWatch(state) {
+  const { isActive, isOnline } = state.session;
+  return (
+    isActive &&
+    isOnline &&
+    selectCanAskPortal(state) &&
+    Boolean(selectInstallation(state))
+  );
 }
 
 /** False while the token is still being read from the keystore. */

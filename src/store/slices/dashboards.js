@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { EMPTY_DASHBOARD } from '../../utils/dashboardEdits';
 import { exceedsGaugeLimit } from '../../utils/gaugeLimit';
+import { groupBy } from '../../utils/groupBy';
 import { createSelector } from '../createSelector';
 
 /** The owner's dashboards, by installation. */
@@ -44,8 +45,6 @@ export const selectPanel = (state, panelId) =>
   selectPanels(state).find(({ id }) => id === panelId);
 
 /** A map from each reading in use to the panels that show it. */
-export const selectPanelsByReading = createSelector(selectPanels, panels => {
-  const byReading = new Map(panels.map(({ readingId }) => [readingId, []]));
-  panels.forEach(panel => byReading.get(panel.readingId).push(panel));
-  return byReading;
-});
+export const selectPanelsByReading = createSelector(selectPanels, panels =>
+  groupBy(panels, panel => panel.readingId),
+);

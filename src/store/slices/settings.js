@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { DEFAULT_UNITS } from '../../config/units';
 
 export const settings = createSlice({
   name: 'settings',
@@ -8,7 +9,7 @@ export const settings = createSlice({
     weatherEnabled: false,
     /** 'system' | 'light' | 'dark' */
     theme: 'system',
-    units: { temperature: '°C', volume: 'L', speed: 'km/h' },
+    units: DEFAULT_UNITS,
   },
   reducers: {
     settingsChanged: (state, { payload: changes }) => ({

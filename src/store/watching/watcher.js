@@ -1,5 +1,5 @@
 import { observe } from '../observe';
-import { selectCanAskPortal } from '../selectors/status';
+import { selectCanWatch } from '../selectors/status';
 import { selectInstallation } from '../slices/connection';
 import { watchInstallation } from './watchInstallation';
 
@@ -25,17 +25,15 @@ export function createWatcher(runtime) {
 }
 
 function selectWatchKey(state) {
-  const { isActive, isOnline, tokenRevision } = state.session;
-  const installation = selectInstallation(state);
-  if (!installation || !isActive || !isOnline || !selectCanAskPortal(state)) {
+  if (!selectCanWatch(state)) {
     return null;
   }
-  const { id, portalId, brokerUrl } = installation;
+  const { id, portalId, brokerUrl } = selectInstallation(state);
   return [
     id,
     portalId,
     brokerUrl,
-    tokenRevision,
+    state.session.tokenRevision,
     state.settings.dataSaver,
   ].join();
 }

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 
-export const MAX_LOG_ENTRIES = 1000;
+const MAX_LOG_ENTRIES = 1000;
 
 /**
  * A report as the log keeps it. It holds its own words, so it still reads right

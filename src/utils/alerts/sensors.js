@@ -2,7 +2,7 @@ import { MINUTE } from '../../config/constants';
 import { hasMissedUploads } from '../uploads';
 
 /** Long enough for a gateway to restart and find its sensors again. */
-export const SENSOR_GRACE = 3 * MINUTE;
+const SENSOR_GRACE = 3 * MINUTE;
 
 /**
  * Whether a device still reports its watched readings, as `{level, grace}`. The

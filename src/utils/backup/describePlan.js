@@ -1,5 +1,6 @@
 import { countOf } from '../countOf';
 import { FREE_GAUGES_PER_DEVICE } from '../gaugeLimit';
+import { shortList } from '../text';
 
 const MAX_NAMED_PANELS = 12;
 
@@ -61,7 +62,8 @@ export function describePlan(plan, replaced) {
 }
 
 function namePanels(panels) {
-  const named = panels.slice(0, MAX_NAMED_PANELS).map(({ label }) => label);
-  const rest = panels.length - named.length;
-  return named.join(', ') + (rest > 0 ? ` and ${rest} more` : '');
+  return shortList(
+    panels.map(({ label }) => label),
+    MAX_NAMED_PANELS,
+  );
 }

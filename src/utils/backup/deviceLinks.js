@@ -1,3 +1,5 @@
+import { groupBy } from '../groupBy';
+
 /*
  * Which device here each device of a backup stands for. `links` maps the
  * backup's device ids to ids here, and no two lead to the same device.
@@ -36,7 +38,7 @@ export function matchDevices(backup, { siteId, devices }) {
   const free = Object.values(devices).filter(({ id }) => !links.has(id));
   SIGNS.forEach(sign => addPairs(links, open, free, sign));
 
-  const freeByType = groupBy(free, typeOf);
+  const freeByType = groupKeyed(free, typeOf);
   const toConfirm = open.map(device => ({
     device,
     candidates: freeByType.get(typeOf(device)) ?? [],
@@ -69,8 +71,8 @@ function addPairs(links, open, free, sign) {
   const taken = new Set(links.values());
   const unlinked = open.filter(({ id }) => !links.has(id));
   const untaken = free.filter(({ id }) => !taken.has(id));
-  const targetsByKey = groupBy(untaken, keyOf);
-  for (const [key, sources] of groupBy(unlinked, keyOf)) {
+  const targetsByKey = groupKeyed(untaken, keyOf);
+  for (const [key, sources] of groupKeyed(unlinked, keyOf)) {
     const targets = targetsByKey.get(key);
     if (sources.length === 1 && targets?.length === 1) {
       links.set(sources[0].id, targets[0].id);
@@ -79,9 +81,6 @@ function addPairs(links, open, free, sign) {
 }
 
 // Devices without a key are left out.
-function groupBy(devices, keyOf) {
-  const keyed = devices.filter(keyOf);
-  const groups = new Map(keyed.map(device => [keyOf(device), []]));
-  keyed.forEach(device => groups.get(keyOf(device)).push(device));
-  return groups;
+function groupKeyed(devices, keyOf) {
+  return groupBy(devices.filter(keyOf), keyOf);
 }

@@ -1,4 +1,5 @@
 import { isLocation, splitReadingId } from '../readingId';
+import { PLAIN_LIMITS } from '../thresholds';
 
 /** A backup holds a panel as a row of these. To change them is a new version. */
 const COLUMNS = [
@@ -22,15 +23,7 @@ const COLUMNS = [
 
 const SAME_ANYWHERE = /\/(Speed|Course|Fix|NrOfSatellites)$/;
 
-const NO_LIMITS = {
-  min: 0,
-  max: 100,
-  critLow: null,
-  warnLow: null,
-  warnHigh: null,
-  critHigh: null,
-  alertEnabled: false,
-};
+const NO_LIMITS = { ...PLAIN_LIMITS, alertEnabled: false };
 
 /** Limits drawn around a latitude, longitude or altitude give the place away. */
 export function hasPrivateLimits({ readingId }) {

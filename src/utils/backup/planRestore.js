@@ -1,6 +1,5 @@
 import { v4 as uuid } from 'uuid';
-import { isAbsent } from '../catalog';
-import { describeReading } from '../describeReading';
+import { infoOf, isAbsent } from '../catalog';
 import { fitGaugeLimit } from '../gaugeLimit';
 import { splitReadingId } from '../readingId';
 import { panelLevel } from '../thresholds';
@@ -44,10 +43,7 @@ export function planRestore(
 
 function isCritical(panel, catalog, values) {
   const { readingId } = panel;
-  const info = describeReading(
-    readingId,
-    catalog.readings[readingId]?.attribute,
-  );
+  const info = infoOf(catalog, readingId);
   return panelLevel(panel, info, values[readingId]) === 'critical';
 }
 

@@ -8,7 +8,7 @@ import { valueAxis } from './valueAxis';
 // In points, at the normal text size.
 export const LABEL_HEIGHT = 16;
 const DIGIT_WIDTH = 7;
-const LABEL_GAP = 6;
+export const LABEL_GAP = 6;
 // Room for a dot that lies on the plot's edge.
 const EDGE = 4;
 
@@ -39,8 +39,7 @@ export function chartLayout(series, info, panel, box) {
     },
   );
   const valueTicks = hasAxes ? axis.ticks : [];
-  const digits = Math.max(0, ...valueTicks.map(({ label }) => label.length));
-  const labelWidth = digits * DIGIT_WIDTH * textScale;
+  const labelWidth = widestLabel(valueTicks, textScale);
   const left = hasAxes ? labelWidth + LABEL_GAP : EDGE;
   const right = width - EDGE;
 
@@ -66,6 +65,12 @@ export function chartLayout(series, info, panel, box) {
     valueTicks: valueTicks.map(placed),
     timeTicks: hasAxes ? timeTicks(x, width, DIGIT_WIDTH * textScale) : [],
   };
+}
+
+/** The room that the labels of a value axis need. */
+export function widestLabel(ticks, textScale) {
+  const digits = Math.max(0, ...ticks.map(({ label }) => label.length));
+  return digits * DIGIT_WIDTH * textScale;
 }
 
 function limitsOf(panel) {

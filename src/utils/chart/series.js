@@ -1,4 +1,5 @@
 import { HOUR } from '../../config/constants';
+import { sum } from '../arithmetic';
 
 // The portal's points come unevenly, so one late point is not yet a gap.
 const STEPS_IN_A_GAP = 2.5;
@@ -93,10 +94,10 @@ function merge(points, from, to) {
 }
 
 function extremesAndMean(merged) {
-  const total = merged.reduce((sum, { mean, count }) => sum + mean * count, 0);
+  const total = sum(merged.map(({ mean, count }) => mean * count));
   return {
     lowest: Math.min(...merged.map(({ min }) => min)),
-    mean: total / merged.reduce((sum, { count }) => sum + count, 0),
+    mean: total / sum(merged.map(({ count }) => count)),
     highest: Math.max(...merged.map(({ max }) => max)),
   };
 }

@@ -1,4 +1,5 @@
 import { scaleLinear } from 'd3-scale';
+import { clamp } from '../arithmetic';
 import { formatNumber } from '../formatValue';
 
 const MOST_DECIMALS = 6;
@@ -46,6 +47,6 @@ function labelled(values) {
   const step = values.length > 1 ? values[1] - values[0] : 1;
   // Steps are 1, 2 or 5 times a power of ten, give or take float dust.
   const needed = -Math.floor(Math.log10(step * 1.1));
-  const decimals = Math.min(Math.max(needed, 0), MOST_DECIMALS);
+  const decimals = clamp(needed, 0, MOST_DECIMALS);
   return values.map(value => ({ value, label: formatNumber(value, decimals) }));
 }

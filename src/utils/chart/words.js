@@ -1,3 +1,4 @@
+import { countOf } from '../countOf';
 import { formatAge } from '../formatTime';
 import { formatValue, valueLabel } from '../formatValue';
 
@@ -18,7 +19,7 @@ export function chartSummary(series, info, panel, periodName) {
     `Chart of ${periodName}: lowest ${say(lowest)}`,
     `mean ${say(mean)}`,
     `highest ${say(highest)}`,
-    gaps > 0 && (gaps === 1 ? '1 gap' : `${gaps} gaps`),
+    gaps > 0 && countOf(gaps, 'gap'),
     isBehind && `ends ${formatAge(lastAt, end)}`,
   ]
     .filter(Boolean)

@@ -1,3 +1,5 @@
+import { sum } from '../arithmetic';
+
 /*
  * An amount is `{value, presence, measuredAt, isNone}`, as a reading is. With
  * `isNone` there is nothing to measure, like the second phase of a one-phase
@@ -28,7 +30,7 @@ export function addUp(amounts) {
   const isWhole = parts.every(({ value }) => value !== null);
   return {
     ...weakestOf(parts),
-    value: isWhole ? parts.reduce((sum, { value }) => sum + value, 0) : null,
+    value: isWhole ? sum(parts.map(({ value }) => value)) : null,
     isNone: false,
   };
 }

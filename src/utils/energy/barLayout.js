@@ -1,13 +1,12 @@
 import { scaleBand, scaleLinear } from 'd3-scale';
-import { LABEL_HEIGHT } from '../chart/layout';
+import { clamp } from '../arithmetic';
+import { LABEL_GAP, LABEL_HEIGHT, widestLabel } from '../chart/layout';
 import { valueAxis } from '../chart/valueAxis';
 import { SIDES } from './days';
 
 const WEEK = 7;
 // In points, at the normal text size.
-const DIGIT_WIDTH = 7;
 const WEEKDAY_WIDTH = 28;
-const LABEL_GAP = 6;
 // A day of zero keeps a sliver, which a day without data lacks.
 const SHORTEST_BAR = 2;
 
@@ -20,8 +19,7 @@ export function barLayout(days, { width, height, textScale }) {
     { lowest: 0, highest: Math.max(...energies), unit: 'kWh', decimals: 2 },
     { limits: [], curveShare: 1, tickCount: 4 },
   );
-  const digits = Math.max(...axis.ticks.map(({ label }) => label.length));
-  const labelWidth = digits * DIGIT_WIDTH * textScale;
+  const labelWidth = widestLabel(axis.ticks, textScale);
   const left = labelWidth + LABEL_GAP;
 
   const y = scaleLinear(axis.domain, [bottom, top]);
@@ -64,7 +62,7 @@ export function barLayout(days, { width, height, textScale }) {
 /** The index of the day under a touch, or of the nearest. */
 export function dayAt({ slot, plot }, x) {
   const index = Math.floor((x - plot.left) / slot.bandwidth());
-  return Math.min(slot.domain().length - 1, Math.max(0, index));
+  return clamp(index, 0, slot.domain().length - 1);
 }
 
 function tickLabel(days, index, isNarrow) {

@@ -1,4 +1,5 @@
 import { DAY, HOUR } from '../../config/constants';
+import { sum } from '../arithmetic';
 import { within } from './calendar';
 
 /*
@@ -11,13 +12,13 @@ export const SIDES = ['solar', 'use'];
 const COUNTER_SLACK_KWH = 0.1;
 
 /** The sum of the values that are known, or null when none is. */
-export function sumOf(values) {
+function sumOfKnown(values) {
   const known = values.filter(value => value !== null);
-  return known.length > 0 ? known.reduce((sum, value) => sum + value) : null;
+  return known.length > 0 ? sum(known) : null;
 }
 
 const energyIn = (points, day) =>
-  sumOf(within(points, day).map(({ kWh }) => kWh));
+  sumOfKnown(within(points, day).map(({ kWh }) => kWh));
 
 /**
  * The periods to ask for, as `{start, end, bucket}`. The portal's days are 24
@@ -57,7 +58,7 @@ export function uncountedDays(days, counted, logged) {
 function sideOf(day, countedPoints, loggedPoints) {
   const counted = energyIn(countedPoints, day);
   // DC loads go below zero while a charger without a meter runs.
-  const logged = sumOf(
+  const logged = sumOfKnown(
     within(loggedPoints, day).map(({ kWh }) => Math.max(0, kWh)),
   );
   return isMissed(counted, logged)
@@ -78,7 +79,7 @@ export function withEnergy(day, counted, logged) {
 export function totalOf(days, side) {
   const known = days.map(day => day[side]).filter(({ kWh }) => kWh !== null);
   return {
-    kWh: sumOf(known.map(({ kWh }) => kWh)),
+    kWh: sumOfKnown(known.map(({ kWh }) => kWh)),
     isEstimate: known.some(({ isEstimate }) => isEstimate),
     dayCount: known.length,
   };

@@ -1,16 +1,9 @@
+import { hasReading } from '../catalog';
+import { onEachPhase, SYSTEM } from '../readingId';
 import { mainBattery } from '../suggest/mainBattery';
 import { devicesOf, INVERTERS } from '../suggest/system';
-import {
-  acPower,
-  dcPower,
-  has,
-  onEachPhase,
-  optionalTerms,
-  solarPower,
-  term,
-} from './terms';
+import { acPower, dcPower, optionalTerms, solarPower, term } from './terms';
 
-const SYSTEM = 'system/0';
 const AC_SOLAR = ['/Ac/PvOnOutput', '/Ac/PvOnGrid', '/Ac/PvOnGenset'];
 
 /**
@@ -46,14 +39,15 @@ const firstOf = (...sums) => sums.find(terms => terms.length > 0) ?? [];
 
 function batteryTerms(catalog) {
   const systemRoot = `${SYSTEM}/Dc/Battery`;
-  const monitor = !has(catalog, `${systemRoot}/Soc`) && monitorOf(catalog);
+  const monitor =
+    !hasReading(catalog, `${systemRoot}/Soc`) && monitorOf(catalog);
   const root = monitor ? `${monitor.id}/Dc/0` : systemRoot;
   const voltAmps = [`${root}/Voltage`, `${root}/Current`];
   return {
     charge: optionalTerms(catalog, [`${monitor ? monitor.id : root}/Soc`]),
     volts: optionalTerms(catalog, [`${root}/Voltage`]),
     batteryPower: optionalTerms(catalog, [`${root}/Power`]),
-    batteryVoltAmps: voltAmps.every(id => has(catalog, id))
+    batteryVoltAmps: voltAmps.every(id => hasReading(catalog, id))
       ? [term(catalog, ...voltAmps)]
       : [],
   };
@@ -63,7 +57,7 @@ function batteryTerms(catalog) {
 function monitorOf(catalog) {
   const charges = devicesOf(catalog, 'battery')
     .map(({ id }) => [`${id}/Soc`, 0])
-    .filter(([id]) => has(catalog, id));
+    .filter(([id]) => hasReading(catalog, id));
   return mainBattery({ ...catalog, values: Object.fromEntries(charges) });
 }
 
@@ -112,7 +106,7 @@ function acTerms(catalog) {
     ...own('/Ac/ActiveIn', 'P', 'vebus'),
     ...optionalTerms(catalog, multiInputs),
   ];
-  const hasInput = inputs.some(({ ids }) => has(catalog, ids[0]));
+  const hasInput = inputs.some(({ ids }) => hasReading(catalog, ids[0]));
 
   const acSolar = meters('pvinverter');
   const shore = firstOf(phases('/Ac/Grid'), meters('grid'));

@@ -16,7 +16,7 @@ export function directionOf(watts) {
 }
 
 /** "240 W", "3.83 kW" or a dash. Words and arrows give the direction. */
-export function powerLabel(watts) {
+function powerLabel(watts) {
   if (watts === null) {
     return NO_VALUE;
   }

@@ -1,6 +1,6 @@
 import { HOUR } from '../../config/constants';
+import { clamp, sum } from '../arithmetic';
 import { within } from './calendar';
-import { sumOf } from './days';
 
 /**
  * The days of a forecast that are not over, as `{name, kWh, bars}`. `kWh` is
@@ -10,11 +10,11 @@ export function forecastAhead(days, now) {
   const ahead = days.filter(({ end, hours }) => end > now && hours.length > 0);
   const energies = ahead.flatMap(({ hours }) => hours.map(({ kWh }) => kWh));
   const best = Math.max(...energies);
-  const shareLeft = at => Math.min(1, Math.max(0, (at + HOUR - now) / HOUR));
+  const shareLeft = at => clamp((at + HOUR - now) / HOUR, 0, 1);
 
   return ahead.map(day => ({
     name: day.start <= now ? 'Rest of today' : 'Tomorrow',
-    kWh: sumOf(day.hours.map(({ at, kWh }) => kWh * shareLeft(at))),
+    kWh: sum(day.hours.map(({ at, kWh }) => kWh * shareLeft(at))),
     bars: barsOf(day, best, now),
   }));
 }

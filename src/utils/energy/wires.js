@@ -1,4 +1,5 @@
 import { line } from 'd3-shape';
+import { sum } from '../arithmetic';
 
 /*
  * A wire is a list of `[x, y]` points in the usual direction of its power: down
@@ -71,7 +72,7 @@ export function fanLayout({ count, width, isLoad }) {
 export function railLayout({ heights, isLoad }) {
   const width = heights.length * LANE_SPACING + STUB;
   const farthestFirst = isLoad ? [...heights].reverse() : heights;
-  const heightOf = rows => rows.reduce((sum, row) => sum + row + PART_GAP, 0);
+  const heightOf = rows => sum(rows.map(row => row + PART_GAP));
   const height = heightOf(heights) - PART_GAP + RAIL_LEAD;
   const wires = farthestFirst.map((rowHeight, index) => {
     const x = (index + 1.5) * LANE_SPACING;

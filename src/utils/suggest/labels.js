@@ -1,9 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { deviceName, deviceType, ownName } from '../deviceName';
+import { groupBy } from '../groupBy';
+import { MAX_NAME_LENGTH } from '../panelSchema';
 import { mainBattery } from './mainBattery';
 import { INVERTERS, devicesOf, isOneOfSeveralPhases } from './system';
 
-const MAX_LENGTH = 40;
 const MIN_SUBJECT_LENGTH = 12;
 
 const SHORT_TYPES = new Map([
@@ -33,7 +34,7 @@ function clip(text, length) {
 }
 
 const withEnding = (text, ending) =>
-  `${clip(text, MAX_LENGTH - ending.length - 1)} ${ending}`;
+  `${clip(text, MAX_NAME_LENGTH - ending.length - 1)} ${ending}`;
 
 /** "Solar" and "Solar power" make "Solar power"; "House" and "Charge", "House charge". */
 function join(subject, name) {
@@ -45,7 +46,10 @@ function join(subject, name) {
     rest.length > 0 &&
     subject.toLowerCase().split(' ').includes(first.toLowerCase());
   const ending = isRepeated ? rest.join(' ') : inSentence;
-  return withEnding(subject, clip(ending, MAX_LENGTH - MIN_SUBJECT_LENGTH));
+  return withEnding(
+    subject,
+    clip(ending, MAX_NAME_LENGTH - MIN_SUBJECT_LENGTH),
+  );
 }
 
 function shortName(info, system) {
@@ -67,17 +71,14 @@ function shortDeviceName(device) {
 const twinKey = device => `${device.service}/${shortDeviceName(device)}`;
 
 // Once for each catalog, since a suggested dashboard asks for every panel.
-const idsByTwinKey = weakMapMemoize(devices => {
-  const all = Object.values(devices);
-  const ids = new Map(all.map(device => [twinKey(device), []]));
-  all.forEach(device => ids.get(twinKey(device)).push(device.id));
-  return ids;
-});
+const devicesByTwinKey = weakMapMemoize(devices =>
+  groupBy(Object.values(devices), twinKey),
+);
 
 function subjectOf(device, system) {
   const name = shortDeviceName(device);
-  const namesakes = idsByTwinKey(system.devices).get(twinKey(device)) ?? [];
-  const hasTwin = namesakes.some(id => id !== device.id);
+  const namesakes = devicesByTwinKey(system.devices).get(twinKey(device)) ?? [];
+  const hasTwin = namesakes.some(({ id }) => id !== device.id);
   return hasTwin ? `${name} ${device.instance}` : name;
 }
 
@@ -89,7 +90,7 @@ function systemLabel(info, name, system) {
   const battery = isOfOnlyBattery && mainBattery(system);
   return battery
     ? batteryLabel(name.replace(/^Battery /, ''), battery, system)
-    : clip(name, MAX_LENGTH);
+    : clip(name, MAX_NAME_LENGTH);
 }
 
 function batteryLabel(name, device, system) {
@@ -106,7 +107,7 @@ function batteryLabel(name, device, system) {
 /** With one inverter, what it is says more than what it is called. */
 function inverterLabel(name) {
   return name.startsWith('AC ')
-    ? clip(name, MAX_LENGTH)
+    ? clip(name, MAX_NAME_LENGTH)
     : join('Inverter', name);
 }
 
@@ -120,7 +121,7 @@ export function suggestLabel(info, device, system) {
     return batteryLabel(name, device, system);
   }
   if (MAIN_PATHS.get(info.service) === info.path) {
-    return clip(subjectOf(device, system), MAX_LENGTH);
+    return clip(subjectOf(device, system), MAX_NAME_LENGTH);
   }
   const isOnlyInverter =
     INVERTERS.includes(info.service) &&

@@ -1,3 +1,4 @@
+import { DAY, SECOND } from '../../config/constants';
 import { COLOURS, DEFAULT_PANEL_COLOUR } from '../../config/panelColours';
 import { isLocation } from '../readingId';
 import * as electrical from './electricalScales';
@@ -47,8 +48,6 @@ const SERVICE_COLOURS = [
   [COLOURS.Sky, ['tank']],
 ];
 
-const HOUR = 3600;
-
 function plainRange({ info, value }) {
   const size = Math.abs(value ?? 0) * 2;
   if (info.format === 'coordinate') {
@@ -73,7 +72,7 @@ function plainRange({ info, value }) {
     case 'm³':
       return { min: 0, max: roundUp(size * 1000 || 200) / 1000 };
     case 's':
-      return { min: 0, max: 48 * HOUR };
+      return { min: 0, max: (2 * DAY) / SECOND };
     default: {
       const top = roundUp(size || 100);
       return { min: value < 0 ? -top : 0, max: top };

@@ -1,3 +1,4 @@
+import { onEachPhase, SYSTEM } from '../readingId';
 import { mainBattery } from './mainBattery';
 import { batteryClass } from './sizes';
 import { INVERTERS, devicesOf, hasValue, numberAt } from './system';
@@ -7,7 +8,6 @@ import { INVERTERS, devicesOf, hasValue, numberAt } from './system';
  * A spare one only fills a row. Ids without a value are dropped afterwards.
  */
 
-const SYSTEM = 'system/0';
 const DC_SOURCES = [
   'alternator',
   'dcdc',
@@ -19,9 +19,6 @@ const DC_SOURCES = [
 
 const idsOf = (devices, ...paths) =>
   devices.flatMap(({ id }) => paths.map(path => id + path));
-
-const phases = (root, name) =>
-  ['L1', 'L2', 'L3'].map(phase => `${root}/${phase}/${name}`);
 
 /** Of several ways to show one thing, the first that has any value. */
 function firstOf(system, ...choices) {
@@ -39,12 +36,12 @@ const dcOutputs = (system, ...services) =>
 
 const acPowers = (system, ...services) =>
   devicesOf(system, ...services).flatMap(({ id }) =>
-    firstOf(system, `${id}/Ac/Power`, phases(`${id}/Ac`, 'Power')),
+    firstOf(system, `${id}/Ac/Power`, onEachPhase(`${id}/Ac`, 'Power')),
   );
 
 const inverterPowers = (system, ...ports) =>
   idsOf(devicesOf(system, ...INVERTERS), ...ports).flatMap(port =>
-    firstOf(system, `${port}/P`, phases(port, 'P')),
+    firstOf(system, `${port}/P`, onEachPhase(port, 'P')),
   );
 
 function battery(system) {
@@ -95,7 +92,7 @@ function battery(system) {
 function solar(system) {
   const chargers = devicesOf(system, 'solarcharger', ...INVERTERS);
   const gatewaySums = ['PvOnOutput', 'PvOnGrid', 'PvOnGenset'].flatMap(side =>
-    phases(`${SYSTEM}/Ac/${side}`, 'Power'),
+    onEachPhase(`${SYSTEM}/Ac/${side}`, 'Power'),
   );
   return {
     wanted: [
@@ -140,14 +137,14 @@ function ac(system) {
     ...acPowers(system, 'grid', 'genset'),
   ];
   const gatewaySupplies = ['Grid', 'Genset'].flatMap(source =>
-    phases(`${SYSTEM}/Ac/${source}`, 'Power'),
+    onEachPhase(`${SYSTEM}/Ac/${source}`, 'Power'),
   );
   return {
     wanted: [
       ...firstOf(
         system,
         inverterPowers(system, '/Ac/Out'),
-        phases(`${SYSTEM}/Ac/Consumption`, 'Power'),
+        onEachPhase(`${SYSTEM}/Ac/Consumption`, 'Power'),
       ),
       ...firstOf(system, supplies, gatewaySupplies),
       ...acPowers(system, 'acload', 'heatpump', 'evcharger'),

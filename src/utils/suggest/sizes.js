@@ -1,4 +1,5 @@
 import { range } from '../../config/readings/types';
+import { clamp, sum } from '../arithmetic';
 import { withoutDust } from '../rounding';
 import { INVERTERS, devicesOf, numberAt } from './system';
 
@@ -20,7 +21,7 @@ const MAINS_CLASSES = [
 
 /** The next round number: 522 gives 600. */
 export function roundUp(value) {
-  const size = Math.min(Math.max(value, 1), LARGEST_SCALE);
+  const size = clamp(value, 1, LARGEST_SCALE);
   const power = 10 ** Math.floor(Math.log10(size));
   return withoutDust(power * ROUND_STEPS.find(step => step * power >= size));
 }
@@ -84,10 +85,8 @@ export const bestOfMonth = (system, device, name) =>
 /** The most that a charger's panels give, or 0 when nothing tells. */
 export function solarPeak(system, device) {
   if (device.service === 'system') {
-    return devicesOf(system, 'solarcharger').reduce(
-      (sum, charger) => sum + solarPeak(system, charger),
-      0,
-    );
+    const chargers = devicesOf(system, 'solarcharger');
+    return sum(chargers.map(charger => solarPeak(system, charger)));
   }
   const best = bestOfMonth(system, device, 'MaxPower');
   // A day or two may all have been cloudy.

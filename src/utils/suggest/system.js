@@ -1,4 +1,4 @@
-import { describeReading } from '../describeReading';
+import { infoOf } from '../catalog';
 import { isUsable } from '../formatValue';
 
 /**
@@ -9,9 +9,6 @@ import { isUsable } from '../formatValue';
 export const INVERTERS = ['vebus', 'multi', 'inverter'];
 
 const PHASE = /\/L[123]\//;
-
-export const infoOf = (system, id) =>
-  describeReading(id, system.readings[id]?.attribute);
 
 export const hasValue = (system, id) =>
   id in system.readings && isUsable(system.values[id], infoOf(system, id));
