@@ -1,4 +1,4 @@
-// `npm run dev`. The simulator shares code with the app, so it needs Babel.
+// `npm run dev`. The simulator is written like the app, so it needs Babel.
 require('@babel/register');
 
 const { startDevelopment } = require('./server/startDevelopment');

@@ -16,7 +16,7 @@ export async function openApp(options = {}) {
   });
   const restartRuntime = phone.restart;
 
-  async function show() {
+  async function renderApp() {
     render(<App runtime={phone.runtime} />);
     await pass();
   }
@@ -24,9 +24,9 @@ export async function openApp(options = {}) {
   phone.restart = async prepare => {
     screen.unmount();
     await restartRuntime(prepare);
-    await show();
+    await renderApp();
   };
-  await show();
+  await renderApp();
   return phone;
 }
 

@@ -6,7 +6,7 @@ import { scaleText } from './largeText';
 import { createBrowserServices } from './services';
 import { drawWithoutWebGL } from './softwareSkia';
 
-async function start() {
+async function startApp() {
   const query = new URLSearchParams(window.location.search);
   const [addresses, canvasKit] = await Promise.all([
     readAddresses(query),
@@ -35,7 +35,7 @@ async function start() {
   });
 }
 
-start().catch(error => {
+startApp().catch(error => {
   document.getElementById('root').textContent = error.message;
   throw error;
 });

@@ -62,7 +62,7 @@ function sayUnreachable(error) {
   );
 }
 
-async function start() {
+async function startControls() {
   const { controlUrl } = await getJson('/addresses.json');
   if (!controlUrl) {
     document.body.textContent =
@@ -74,4 +74,4 @@ async function start() {
   );
 }
 
-start().catch(sayUnreachable);
+startControls().catch(sayUnreachable);

@@ -37,7 +37,7 @@ export function createStore(runtime) {
   });
 
   /** Loads the stored data, and resolves to whether it could. */
-  async function load() {
+  async function open() {
     try {
       await persistence.read();
     } catch (error) {
@@ -53,5 +53,5 @@ export function createStore(runtime) {
   }
 
   const { save, clear } = persistence;
-  return { store, storedData: { load, save, clear } };
+  return { store, storedData: { open, save, clear } };
 }

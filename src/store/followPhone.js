@@ -24,7 +24,7 @@ export function followPhone({
     });
   }
 
-  function setActive(isActive) {
+  function followActivity(isActive) {
     clearTimeout(keystoreRetry);
     if (!isActive) {
       dropOldReplies(queryClient);
@@ -42,6 +42,6 @@ export function followPhone({
     store.dispatch(networkChanged(isOnline));
     onlineManager.setOnline(isOnline);
   });
-  services.appState.subscribe(setActive);
-  setActive(services.appState.isActive());
+  services.appState.subscribe(followActivity);
+  followActivity(services.appState.isActive());
 }

@@ -27,19 +27,19 @@ export function followEntitlement(runtime) {
  */
 export function forgetPurchaseToken({ purchases, services }) {
   // There are no `purchases` when the stored data could not be opened.
-  purchases?.pause();
+  purchases?.suspend();
   return services.keystore.remove(TOKEN_NAME);
 }
 
 function createPurchases({ store, services: { billing, keystore } }) {
-  let isPaused = false;
+  let isSuspended = false;
   // Only the answer to the latest question counts: a slow "not bought" must
   // not undo a purchase made meanwhile.
   let latestQuestion = 0;
 
   async function accept({ unlimited, purchaseToken }) {
     latestQuestion += 1;
-    isPaused = false;
+    isSuspended = false;
     if (unlimited || selectIsUnlimited(store.getState())) {
       store.dispatch(entitlementVerified({ unlimited, at: Date.now() }));
     }
@@ -59,7 +59,7 @@ function createPurchases({ store, services: { billing, keystore } }) {
   }
 
   async function verify() {
-    if (isPaused) {
+    if (isSuspended) {
       return;
     }
     latestQuestion += 1;
@@ -77,7 +77,7 @@ function createPurchases({ store, services: { billing, keystore } }) {
     if (outcome === 'purchased') {
       await accept({ unlimited: true, purchaseToken });
     } else if (outcome === 'pending') {
-      isPaused = false;
+      isSuspended = false;
     }
     return outcome;
   }
@@ -89,10 +89,10 @@ function createPurchases({ store, services: { billing, keystore } }) {
     return answer.unlimited ? 'restored' : 'notFound';
   }
 
-  function pause() {
+  function suspend() {
     latestQuestion += 1;
-    isPaused = true;
+    isSuspended = true;
   }
 
-  return { verify, buy, restore, pause };
+  return { verify, buy, restore, suspend };
 }

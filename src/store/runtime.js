@@ -28,9 +28,9 @@ export function createRuntime(services) {
 
   /** Resolves to whether the stored data is open. After a failure, it tries again. */
   function open() {
-    opening ??= runtime.storedData.load().then(isOpen => {
+    opening ??= runtime.storedData.open().then(isOpen => {
       if (isOpen) {
-        start();
+        startFollowing();
       } else {
         opening = null;
       }
@@ -39,7 +39,7 @@ export function createRuntime(services) {
     return opening;
   }
 
-  function start() {
+  function startFollowing() {
     followPhone(runtime);
     startAlerts(runtime);
     followEntitlement(runtime);

@@ -15,7 +15,7 @@ function previewAddress({ portalUrl, brokerUrl }, fontScale) {
   return new URL(`?${query}`, process.env.PREVIEW_URL).href;
 }
 
-async function load(page, address) {
+async function openPage(page, address) {
   const reply = await page.goto(address);
   if (!reply.ok()) {
     throw new Error(`The preview did not build: ${await reply.text()}`);
@@ -51,7 +51,7 @@ export async function openPreview({
     });
     const errors = [];
     page.on('pageerror', error => errors.push(error.message));
-    await load(page, previewAddress(servers, fontScale));
+    await openPage(page, previewAddress(servers, fontScale));
     return { page, portal, errors, close };
   } catch (error) {
     await close();

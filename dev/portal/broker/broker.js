@@ -123,7 +123,7 @@ export function createBroker({ sites, accounts, faults, now }) {
     stop() {
       stopped = true;
       dropSockets({ silently: true });
-      gateways.forEach(gateway => gateway.stop());
+      gateways.forEach(gateway => gateway.switchOff());
     },
   };
 }

@@ -74,7 +74,7 @@ export function createGateway(site, { upload, now }) {
     }
   }
 
-  function stop() {
+  function switchOff() {
     clearTimeout(sleepTimer);
     clearInterval(heartbeatTimer);
     clearInterval(changeTimer);
@@ -86,7 +86,7 @@ export function createGateway(site, { upload, now }) {
       const expired = site.ids().filter(id => id !== SERIAL);
       expired.forEach(id => sendIfKeptAlive(id, undefined));
     }
-    stop();
+    switchOff();
   }
 
   function keepAlive({ filters, republish }) {
@@ -112,7 +112,7 @@ export function createGateway(site, { upload, now }) {
   return {
     isAwake,
     send,
-    stop,
+    switchOff,
     /** Answers `R/<portal id>/<path>`. */
     handleRequest(path, payload) {
       if (site.uploads.isSilenced()) {

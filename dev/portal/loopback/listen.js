@@ -1,6 +1,5 @@
 import { once } from 'node:events';
-
-const LOOPBACK = '127.0.0.1';
+import { HOST } from '../../addresses';
 
 /** Starts a server, and gives a `close` that does not wait for its clients. */
 export async function listen(server, port) {
@@ -9,9 +8,9 @@ export async function listen(server, port) {
     sockets.add(socket);
     socket.on('close', () => sockets.delete(socket));
   });
-  await once(server.listen(port, LOOPBACK), 'listening');
+  await once(server.listen(port, HOST), 'listening');
   return {
-    host: `${LOOPBACK}:${server.address().port}`,
+    host: `${HOST}:${server.address().port}`,
     async close() {
       sockets.forEach(socket => socket.destroy());
       await once(server.close(), 'close');

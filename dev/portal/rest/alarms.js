@@ -4,7 +4,7 @@ import { paged } from './query';
 const EMPTY_LOG = {
   success: false,
   error_code: 'no_results_found',
-  errors: ['No alarm log found.'],
+  errors: ['This site has had no alarms.'],
 };
 
 const toRecord = (site, alarm) => ({

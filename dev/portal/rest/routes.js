@@ -12,7 +12,7 @@ const failure = (status, code, errors) => ({
   body: { success: false, errors, error_code: code },
 });
 
-const BAD_TOKEN = failure(401, 'invalid_token', 'Invalid accesstoken received');
+const BAD_TOKEN = failure(401, 'invalid_token', 'This token opens nothing.');
 const FORBIDDEN = failure(403, 'forbidden', 'This user lacks the rights.');
 const NOT_FOUND = failure(404, null, 'No such endpoint.');
 const ONLY_GET = failure(405, null, 'The simulated portal only answers GET.');

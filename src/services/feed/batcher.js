@@ -34,11 +34,11 @@ export function createBatcher(onBatch) {
     }
   }
 
-  function cancel() {
+  function discard() {
     clearTimeout(timer);
     timer = null;
     batch = null;
   }
 
-  return { add, flush, cancel };
+  return { add, flush, discard };
 }

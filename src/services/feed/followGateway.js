@@ -1,6 +1,7 @@
 import { SECOND } from '../../config/constants';
 import { isAlarmReading } from '../../utils/deviceAlarms';
 import { ALARM_FILTERS, FULL_PUBLISH_END, HEARTBEAT, SERIAL } from './filters';
+import { createGatewayRequests } from './gatewayRequests';
 
 // In seconds. They are counted, not read off the clock, which can be changed.
 const KEEPALIVE_EVERY = 30;
@@ -18,47 +19,12 @@ const SILENT_AFTER = 30;
  * a gap cannot be seen, so every reading is asked for in rounds.
  */
 export function followGateway(connection, { readingIds, dataSaver }, listener) {
-  // What the gateway has sent on this connection, and so should be able to answer.
-  const known = new Set();
-  let watched = new Set(readingIds);
-  let unanswered = new Set();
+  const requests = createGatewayRequests(connection, { readingIds, dataSaver });
   let hasHeartbeat = false;
-  let isPublishing = !dataSaver;
   let hasAnsweredSerial = false;
   let seconds = 0;
   let quietSeconds = 0;
   let checkReadsAt = null;
-
-  function read(ids) {
-    for (const id of [...ids]) {
-      unanswered.add(id);
-      connection.read(id);
-    }
-  }
-
-  function askForEverything() {
-    if (dataSaver) {
-      read(watched);
-    } else {
-      unanswered = new Set(watched);
-      isPublishing = true;
-      connection.requestEverything();
-    }
-  }
-
-  function askOnceForIgnoredReads() {
-    const ignored = [...unanswered].filter(id => known.has(id));
-    ignored.forEach(id => known.delete(id));
-    if (ignored.length > 0) {
-      askForEverything();
-    }
-  }
-
-  function subscribe(filters, onSubscribed) {
-    if (filters.length > 0) {
-      connection.subscribe(filters, onSubscribed);
-    }
-  }
 
   function tick() {
     seconds += 1;
@@ -68,19 +34,34 @@ export function followGateway(connection, { readingIds, dataSaver }, listener) {
     }
     // Old firmware that was already awake does not republish.
     if (!dataSaver && !hasHeartbeat && seconds === ASK_AGAIN_AFTER) {
-      read(unanswered);
+      requests.readUnanswered();
     }
     if (seconds === checkReadsAt) {
-      askOnceForIgnoredReads();
+      requests.askOnceForIgnoredReads();
     }
     if (seconds % READ_EVERY === 0) {
-      read(hasHeartbeat ? unanswered : watched);
+      readRound();
     }
-    if (seconds % READ_EVERY === ANSWER_WITHIN && unanswered.size > 0) {
-      listener.onUnanswered([...unanswered]);
+    if (seconds % READ_EVERY === ANSWER_WITHIN) {
+      reportUnanswered();
     }
     if (quietSeconds === SILENT_AFTER) {
       listener.onSilent();
+    }
+  }
+
+  function readRound() {
+    if (hasHeartbeat) {
+      requests.readUnanswered();
+    } else {
+      requests.readWatched();
+    }
+  }
+
+  function reportUnanswered() {
+    const ids = requests.unansweredIds();
+    if (ids.length > 0) {
+      listener.onUnanswered(ids);
     }
   }
 
@@ -109,24 +90,24 @@ export function followGateway(connection, { readingIds, dataSaver }, listener) {
   function receiveSerial() {
     if (isAfterGap() && !hasAnsweredSerial) {
       hasAnsweredSerial = true;
-      askForEverything();
+      requests.askForEverything();
     }
   }
 
   function receiveLive(message) {
     const { id } = message;
     if (id === FULL_PUBLISH_END) {
-      isPublishing = false;
+      requests.notePublishEnd();
     }
     if (isAfterGap()) {
-      askForEverything();
+      requests.askForEverything();
     }
     quietSeconds = 0;
     hasAnsweredSerial = false;
     hasHeartbeat ||= id === HEARTBEAT && !dataSaver;
-    known.add(id);
-    unanswered.delete(id);
-    const isFollowed = watched.has(id) || (!dataSaver && isAlarmReading(id));
+    requests.noteAnswer(id);
+    const isFollowed =
+      requests.isWatched(id) || (!dataSaver && isAlarmReading(id));
     listener.onHeard(isFollowed ? message : null);
   }
 
@@ -137,16 +118,7 @@ export function followGateway(connection, { readingIds, dataSaver }, listener) {
   }
 
   function watch(ids) {
-    const next = new Set(ids);
-    const added = ids.filter(id => !watched.has(id));
-    const removed = [...watched].filter(id => !next.has(id));
-    watched = next;
-    if (removed.length > 0) {
-      removed.forEach(id => unanswered.delete(id));
-      connection.unsubscribe(removed);
-    }
-    subscribe(added, () => {
-      read(added.filter(id => watched.has(id)));
+    requests.watch(ids, () => {
       checkReadsAt = seconds + ASK_AGAIN_AFTER;
     });
   }
@@ -155,13 +127,15 @@ export function followGateway(connection, { readingIds, dataSaver }, listener) {
   const alwaysOn = dataSaver
     ? []
     : [HEARTBEAT, SERIAL, FULL_PUBLISH_END, ...ALARM_FILTERS];
-  subscribe([...alwaysOn, ...readingIds], askForEverything);
+  const filters = [...alwaysOn, ...readingIds];
+  if (filters.length > 0) {
+    connection.subscribe(filters, requests.askForEverything);
+  }
 
   return {
     receive,
     watch,
-    /** `isPublishing`: a full publish that we asked for has not ended yet. */
-    state: () => ({ hasHeartbeat, isPublishing }),
-    stop: () => clearInterval(ticker),
+    state: () => ({ hasHeartbeat, isPublishing: requests.isPublishing() }),
+    close: () => clearInterval(ticker),
   };
 }

@@ -8,7 +8,7 @@ const LONGEST_RECONNECT_WAIT = 30 * SECOND;
 
 /**
  * One installation's live values, over one connection at a time, reconnecting
- * until it is stopped. The listener hears `onBatch({at, samples})`,
+ * until it is closed. The listener hears `onBatch({at, samples})`,
  * `onUnanswered(ids)`, `onLost('silent' | 'down')` and `onTraffic(bytes)`.
  */
 export function startLiveFeed({ broker, login, dataSaver }, listener) {
@@ -39,7 +39,7 @@ export function startLiveFeed({ broker, login, dataSaver }, listener) {
   }
   const reportLost = afterPendingValues(listener.onLost);
 
-  function connect() {
+  function openConnection() {
     connection = broker.connect(login, {
       onOpen: follow,
       onMessage(message) {
@@ -68,13 +68,13 @@ export function startLiveFeed({ broker, login, dataSaver }, listener) {
     forgetConnection();
     const wait = Math.min(SECOND * 2 ** failures, LONGEST_RECONNECT_WAIT);
     failures += 1;
-    reconnectTimer = setTimeout(connect, wait);
+    reconnectTimer = setTimeout(openConnection, wait);
     reportLost('down');
   }
 
   function forgetConnection() {
     clearTimeout(firstMessageTimer);
-    gateway?.stop();
+    gateway?.close();
     runningScan?.abandon();
     endScan(null);
     gateway = null;
@@ -116,15 +116,15 @@ export function startLiveFeed({ broker, login, dataSaver }, listener) {
     gateway?.watch(ids);
   }
 
-  function stop() {
+  function close() {
     clearTimeout(reconnectTimer);
-    batcher.cancel();
+    batcher.discard();
     connection?.close();
     forgetConnection();
   }
 
   if (login.installation.portalId) {
-    connect();
+    openConnection();
   }
-  return { watch, scan, stop };
+  return { watch, scan, close };
 }

@@ -4,14 +4,17 @@ export function createNotifier({ services, storedData }) {
   const underWay = new Set();
   let keptTap = null;
 
-  async function show({ id, title, body, data }) {
+  async function handToPhone({ id, title, body, data }) {
     await services.notifications.show({ id, title, body, data });
   }
 
   return {
     /** Saves at once, so that a restart repeats nothing. The log has it if showing fails. */
     announce(notice) {
-      const delivery = Promise.allSettled([show(notice), storedData.save()]);
+      const delivery = Promise.allSettled([
+        handToPhone(notice),
+        storedData.save(),
+      ]);
       underWay.add(delivery);
       delivery.then(() => underWay.delete(delivery));
       listeners.forEach(listener => listener(notice));

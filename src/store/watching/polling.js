@@ -4,7 +4,7 @@ import { SECOND } from '../../config/constants';
 import { pollFailed } from '../slices/live';
 import { applyPoll, pollKey, pollOnce } from './polls';
 
-/** Polls at once and then at the interval, until it is stopped. */
+/** Polls at once and then at the interval, until it is closed. */
 export function startPolling(runtime, installation, pollSeconds) {
   const { store, queryClient } = runtime;
   const interval = pollSeconds * SECOND;
@@ -52,7 +52,7 @@ export function startPolling(runtime, installation, pollSeconds) {
   return {
     /** Gives newly watched readings their value from the latest poll. */
     refill: () => latest && store.dispatch(applyPoll(latest)),
-    stop() {
+    close() {
       clearTimeout(expiry);
       unsubscribe();
     },

@@ -43,7 +43,7 @@ export function watchInstallation(runtime) {
   }
 
   function pollEvery(seconds) {
-    polling?.stop();
+    polling?.close();
     dispatch(pollingStopped());
     polling = seconds && startPolling(runtime, installation, seconds);
   }
@@ -54,16 +54,16 @@ export function watchInstallation(runtime) {
   ];
   const saveTimer = setInterval(runtime.saveNow, MINUTE);
 
-  function stop() {
+  function close() {
     stopObserving.forEach(unsubscribe => unsubscribe());
     clearInterval(saveTimer);
-    feed.stop();
-    polling?.stop();
+    feed.close();
+    polling?.close();
     dispatch(feedLost('connecting'));
     dispatch(pollingStopped());
   }
 
-  return { scanBroker: feed.scan, stop };
+  return { scanBroker: feed.scan, close };
 }
 
 function selectNeededPollSeconds(state) {

@@ -12,7 +12,7 @@ export function createWatcher(runtime) {
   let watch = null;
 
   function restart() {
-    watch?.stop();
+    watch?.close();
     watch = selectWatchKey(store.getState()) && watchInstallation(runtime);
   }
 
