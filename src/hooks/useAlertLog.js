@@ -9,6 +9,7 @@ import {
 import { selectInstallationId } from '../store/slices/connection';
 import { selectPanels } from '../store/slices/dashboards';
 import { filterEntries, groupByDay } from '../utils/alerts/log';
+import { useIsAppActive } from './useIsAppActive';
 
 /** The log as a list's rows. Viewing it marks it read; `newIds` were unread until then. */
 export function useAlertLog(filter) {
@@ -17,7 +18,7 @@ export function useAlertLog(filter) {
   const entries = useSelector(selectLogEntries);
   const unreadIds = useSelector(selectUnreadIds);
   const panels = useSelector(selectPanels);
-  const isActive = useSelector(state => state.session.isActive);
+  const isActive = useIsAppActive();
   const isViewed = useIsFocused() && isActive;
   const [newIds, setNewIds] = useState(() => new Set(unreadIds));
 

@@ -1,7 +1,6 @@
 import { useCallback, useEffect } from 'react';
-import { installationChosen } from '../store/slices/connection';
 import { selectPanel } from '../store/slices/dashboards';
-import { rememberValues } from '../store/watching/rememberValues';
+import { useChooseInstallation } from './useChooseInstallation';
 import { useRuntime } from './useRuntime';
 
 /**
@@ -10,6 +9,7 @@ import { useRuntime } from './useRuntime';
  */
 export function useAlertTaps(navigation, isReady) {
   const { store, notifier, services } = useRuntime();
+  const choose = useChooseInstallation();
 
   const open = useCallback(
     ({ installationId, panelId }) => {
@@ -21,11 +21,10 @@ export function useAlertTaps(navigation, isReady) {
         navigation.navigate('Alerts');
       } else if (installations.some(({ id }) => id === installationId)) {
         notifier.keepTap({ installationId, panelId });
-        store.dispatch(rememberValues());
-        store.dispatch(installationChosen(installationId));
+        choose(installationId);
       }
     },
-    [navigation, notifier, store],
+    [choose, navigation, notifier, store],
   );
 
   useEffect(() => {

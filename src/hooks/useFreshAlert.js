@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { SECOND } from '../config/constants';
 import { selectIsRejected } from '../store/slices/connection';
 import { isWorse } from '../utils/thresholds';
+import { useIsAppActive } from './useIsAppActive';
 import { useRuntime } from './useRuntime';
 
 const SHOWN_FOR = 8 * SECOND;
@@ -13,7 +14,7 @@ const SHOWN_FOR = 8 * SECOND;
  */
 export function useFreshAlert() {
   const { notifier } = useRuntime();
-  const isActive = useSelector(state => state.session.isActive);
+  const isActive = useIsAppActive();
   const isRejected = useSelector(selectIsRejected);
   const [notice, setNotice] = useState(null);
 

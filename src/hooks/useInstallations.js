@@ -3,19 +3,20 @@ import { useDispatch, useSelector } from 'react-redux';
 import { fetchInstallations } from '../api/account';
 import { selectIsTokenSettled } from '../store/selectors/status';
 import {
-  installationChosen,
   installationsListed,
+  selectInstallationId,
 } from '../store/slices/connection';
-import { rememberValues } from '../store/watching/rememberValues';
+import { useChooseInstallation } from './useChooseInstallation';
 import { useRuntime } from './useRuntime';
 
 /** The account's installations: the stored list at once, renewed when it is old. */
 export function useInstallations() {
   const { account } = useRuntime();
   const dispatch = useDispatch();
+  const choose = useChooseInstallation();
   const isTokenSettled = useSelector(selectIsTokenSettled);
   const installations = useSelector(state => state.connection.installations);
-  const activeId = useSelector(state => state.connection.activeId);
+  const activeId = useSelector(selectInstallationId);
   const userId = useSelector(state => state.connection.userId);
   const verifiedAt = useSelector(state => state.connection.verifiedAt);
 
@@ -30,11 +31,6 @@ export function useInstallations() {
     initialDataUpdatedAt: verifiedAt,
     enabled: isTokenSettled,
   });
-
-  function choose(id) {
-    dispatch(rememberValues());
-    dispatch(installationChosen(id));
-  }
 
   return { installations, activeId, choose, error, isFetching, refetch };
 }

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 
-function subscribe(onChange) {
+function watchKeyboard(onChange) {
   const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map(event =>
     Keyboard.addListener(event, onChange),
   );
@@ -9,5 +9,5 @@ function subscribe(onChange) {
 }
 
 export function useIsKeyboardOpen() {
-  return useSyncExternalStore(subscribe, () => Keyboard.isVisible());
+  return useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
 }

@@ -20,6 +20,5 @@ export function useLocationPermission() {
     isAllowed: data === true && !isError,
     isDenied: (data === false || isError) && !request.isPending,
     ask: request.mutate,
-    openSettings: () => permissions.openSettings(),
   };
 }

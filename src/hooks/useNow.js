@@ -1,12 +1,12 @@
 import { useEffect, useReducer } from 'react';
-import { useSelector } from 'react-redux';
 import { SECOND } from '../config/constants';
+import { useIsAppActive } from './useIsAppActive';
 
 const TICK = 15 * SECOND;
 
 /** The time, for showing ages. It renders again now and then while the app is open. */
 export function useNow() {
-  const isActive = useSelector(state => state.session.isActive);
+  const isActive = useIsAppActive();
   const [, tick] = useReducer(count => count + 1, 0);
 
   useEffect(() => {

@@ -7,7 +7,7 @@ import { useServices } from './useRuntime';
 /** Where this phone is. The position stays in memory, out of the store. */
 export function usePhoneFix(now) {
   const { location } = useServices();
-  const { isAllowed, isDenied, openSettings } = useLocationPermission();
+  const { isAllowed, isDenied } = useLocationPermission();
   const { data, isError, refetch } = usePlaceQuery(
     ['phone'],
     () => location.getPosition(),
@@ -24,5 +24,5 @@ export function usePhoneFix(now) {
     return missingFix(isError ? 'notFound' : 'locating');
   }
 
-  return { fix: currentFix(), retry: () => refetch(), openSettings };
+  return { fix: currentFix(), retry: () => refetch() };
 }

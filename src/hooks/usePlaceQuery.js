@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
+import { useIsAppActive } from './useIsAppActive';
 
 /** Starts the key of all that is cached for Weather & Map. None of it is stored. */
 export const PLACE_KEY = 'place';
@@ -7,7 +8,7 @@ export const PLACE_KEY = 'place';
 /** `useQuery` that runs only with weather switched on and the app in view. */
 export function usePlaceQuery(key, queryFn, options = {}) {
   const isWeatherOn = useSelector(state => state.settings.weatherEnabled);
-  const isActive = useSelector(state => state.session.isActive);
+  const isActive = useIsAppActive();
 
   return useQuery({
     ...options,

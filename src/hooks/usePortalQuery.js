@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
 import { selectIsTokenSettled } from '../store/selectors/status';
 import { selectInstallation } from '../store/slices/connection';
+import { useIsAppActive } from './useIsAppActive';
 import { useRuntime } from './useRuntime';
 
 /**
@@ -11,7 +12,7 @@ import { useRuntime } from './useRuntime';
 export function usePortalQuery(key, fetchReply, options = {}) {
   const { account } = useRuntime();
   const installation = useSelector(selectInstallation);
-  const isActive = useSelector(state => state.session.isActive);
+  const isActive = useIsAppActive();
   const isTokenSettled = useSelector(selectIsTokenSettled);
 
   return useQuery({

@@ -17,10 +17,10 @@ export function usePullToReconnect() {
     }
   }, [isPulled, refreshing]);
 
-  function onRefresh() {
+  function askAgain() {
     watcher.restart();
     setPulled(true);
   }
 
-  return { refreshing, onRefresh };
+  return { refreshing, onRefresh: askAgain };
 }

@@ -4,6 +4,7 @@ import { selectDeviceNames } from '../store/selectors/readings';
 import { selectCatalog } from '../store/slices/catalogs';
 import { selectInstallation } from '../store/slices/connection';
 import { editDashboard, selectDashboard } from '../store/slices/dashboards';
+import { selectIsUnlimited } from '../store/slices/entitlement';
 import { changeLink, matchDevices } from '../utils/backup/deviceLinks';
 import { planRestore, withNewIds } from '../utils/backup/planRestore';
 import { useAlertPermission } from './useAlertPermission';
@@ -21,7 +22,7 @@ export function useRestorePlan(backup, values) {
   const catalog = useSelector(selectCatalog);
   const namesHere = useSelector(selectDeviceNames);
   const replaced = useSelector(selectDashboard);
-  const unlimited = useSelector(state => state.entitlement.unlimited);
+  const unlimited = useSelector(selectIsUnlimited);
 
   const [match] = useState(() =>
     matchDevices(backup, { siteId, devices: catalog.devices }),

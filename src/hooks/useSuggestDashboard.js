@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'react-redux';
 import { selectCatalog } from '../store/slices/catalogs';
 import { editDashboard } from '../store/slices/dashboards';
+import { selectIsUnlimited } from '../store/slices/entitlement';
 import { addSuggestions } from '../utils/addSuggestions';
 import { suggestDashboard } from '../utils/suggestDashboard';
 import { useServices } from './useRuntime';
@@ -19,7 +20,7 @@ export function useSuggestDashboard() {
     const system = { ...selectCatalog(state), values: scan.data.values };
     const suggestions = suggestDashboard(system, state.settings.units);
     if (suggestions.length > 0) {
-      const { unlimited } = state.entitlement;
+      const unlimited = selectIsUnlimited(state);
       store.dispatch(
         editDashboard(old => addSuggestions(old, suggestions, unlimited)),
       );

@@ -7,7 +7,7 @@ import { useSetting } from './useSetting';
 export function useWeatherSwitch() {
   const queryClient = useQueryClient();
   const [isOn, setOn] = useSetting('weatherEnabled');
-  const { isDenied, ask, openSettings } = useLocationPermission();
+  const { isDenied, ask } = useLocationPermission();
 
   function change(wantsOn) {
     setOn(wantsOn);
@@ -18,5 +18,5 @@ export function useWeatherSwitch() {
     }
   }
 
-  return { isOn, change, isDenied: isOn && isDenied, openSettings };
+  return { isOn, change, isDenied: isOn && isDenied };
 }

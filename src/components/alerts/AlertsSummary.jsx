@@ -2,6 +2,7 @@ import { useActiveAlarms } from '../../hooks/useActiveAlarms';
 import { useAlertCoverage } from '../../hooks/useAlertCoverage';
 import { useAlertPermission } from '../../hooks/useAlertPermission';
 import Notice from '../common/Notice';
+import PermissionNotice from '../common/PermissionNotice';
 import AlarmCard from './AlarmCard';
 import BlockedNotice from './BlockedNotice';
 import CoverageCard from './CoverageCard';
@@ -10,7 +11,7 @@ import CoverageCard from './CoverageCard';
 export default function AlertsSummary({ now, onReconnect }) {
   const alarms = useActiveAlarms(now);
   const coverage = useAlertCoverage();
-  const { isUnasked, ask, openSettings } = useAlertPermission();
+  const { isUnasked, ask } = useAlertPermission();
 
   return (
     <>
@@ -29,14 +30,10 @@ export default function AlertsSummary({ now, onReconnect }) {
         </Notice>
       )}
       {coverage.isScheduled && coverage.isBackgroundDenied && (
-        <Notice
-          tone="warning"
-          action="Allow in settings"
-          onAction={openSettings}
-        >
+        <PermissionNotice action="Allow in settings">
           Background refresh is off, so nothing is checked while the app is
           closed.
-        </Notice>
+        </PermissionNotice>
       )}
       {coverage.isPortalLogRefused && (
         <Notice>

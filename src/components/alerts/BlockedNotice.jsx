@@ -1,16 +1,12 @@
 import { useAlertPermission } from '../../hooks/useAlertPermission';
-import Notice from '../common/Notice';
+import PermissionNotice from '../common/PermissionNotice';
 
 /** Says so, and leads to system settings, while the phone blocks notifications. */
 export default function BlockedNotice() {
-  const { isBlocked, openSettings } = useAlertPermission();
+  const { isBlocked } = useAlertPermission();
   return isBlocked ? (
-    <Notice
-      tone="warning"
-      action="Open system settings"
-      onAction={openSettings}
-    >
+    <PermissionNotice>
       Notifications are blocked on this phone. Alerts are still logged.
-    </Notice>
+    </PermissionNotice>
   ) : null;
 }

@@ -1,9 +1,8 @@
-import { StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 import { countOf } from '../../utils/countOf';
 import { formatAge } from '../../utils/formatTime';
 import Card from '../common/Card';
-import Glyph from '../common/Glyph';
+import IconLine from '../common/IconLine';
 import AlertLimitsNote from './AlertLimitsNote';
 
 /** What is watched, when it was last checked, and what alerts cannot promise. */
@@ -12,28 +11,16 @@ export default function CoverageCard({ coverage, now }) {
   const verb = isRejected ? 'Not watching' : 'Watching';
   return (
     <Card title={`${verb} ${installationName}`} style={styles.card}>
-      <Fact icon="bell-outline">{watchedWords(coverage)}</Fact>
-      <Fact icon="clock-outline">{checkWords(coverage, now)}</Fact>
+      <IconLine icon="bell-outline">{watchedWords(coverage)}</IconLine>
+      <IconLine icon="clock-outline">{checkWords(coverage, now)}</IconLine>
       {feedOnlyCount > 0 && (
-        <Fact icon="eye-off-outline">
+        <IconLine icon="eye-off-outline">
           The portal does not log {countOf(feedOnlyCount, 'panel')}, which
           background checks therefore miss.
-        </Fact>
+        </IconLine>
       )}
       <AlertLimitsNote />
     </Card>
-  );
-}
-
-function Fact({ icon, children }) {
-  const { colors } = useTheme();
-  return (
-    <View style={styles.fact}>
-      <Glyph name={icon} color={colors.secondary} />
-      <Text variant="bodyMedium" style={styles.words}>
-        {children}
-      </Text>
-    </View>
   );
 }
 
@@ -65,6 +52,4 @@ function checkWords({ isScheduled, lastCheck }, now) {
 
 const styles = StyleSheet.create({
   card: { gap: 8 },
-  fact: { flexDirection: 'row', gap: 10 },
-  words: { flex: 1 },
 });

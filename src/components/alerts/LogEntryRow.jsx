@@ -5,6 +5,7 @@ import { SOURCE_WORDS, STATE_WORDS } from '../../utils/alerts/words';
 import { formatClock } from '../../utils/formatTime';
 import Glyph from '../common/Glyph';
 import MutedText from '../common/MutedText';
+import NumberText from '../common/NumberText';
 import Tappable from '../common/Tappable';
 import { STATE_LOOKS } from './stateLooks';
 
@@ -39,9 +40,9 @@ export default function LogEntryRow({ entry, isNew, onPress }) {
             {title}
           </Text>
           {value ? (
-            <Text variant="titleMedium" style={styles.value}>
+            <NumberText variant="titleMedium" style={styles.value}>
               {value}
-            </Text>
+            </NumberText>
           ) : null}
         </View>
         <Text variant="bodyMedium">
@@ -87,11 +88,6 @@ const styles = StyleSheet.create({
     columnGap: GAP,
   },
   title: { flexShrink: 1 },
-  value: {
-    flexShrink: 1,
-    fontSize: 18,
-    fontWeight: '700',
-    fontVariant: ['tabular-nums'],
-  },
+  value: { flexShrink: 1, fontSize: 18 },
   state: { fontWeight: '700' },
 });

@@ -5,9 +5,9 @@ import { CARD_RADIUS } from '../../config/layout';
 import { panelsBySection, stepsFrom } from '../../utils/arrangement';
 import Glyph from '../common/Glyph';
 import MutedText from '../common/MutedText';
+import OptionRow from '../common/OptionRow';
+import OptionSheet from '../common/OptionSheet';
 import Tappable from '../common/Tappable';
-import OptionRow from './OptionRow';
-import OptionSheet from './OptionSheet';
 import SectionNameDialog from './SectionNameDialog';
 
 const STEP_LOOKS = {

@@ -4,6 +4,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { CARD_RADIUS, CARD_SHADOW, TOUCH_TARGET } from '../../config/layout';
 import { PANEL_KINDS } from '../../config/panelKinds';
 import Glyph from '../common/Glyph';
+import IconDisc from '../common/IconDisc';
 import Tappable from '../common/Tappable';
 import { stepActions } from './stepActions';
 
@@ -50,9 +51,13 @@ function PanelTile({ panel, index, count, size, isMarked, onPlace, onMove }) {
         <Glyph name="drag" color={colors.outline} />
       </View>
       <View style={styles.foot}>
-        <View style={[styles.disc, { backgroundColor: panel.colour }]}>
-          <Glyph name={kind.icon} size={18} color={colors.onHero} />
-        </View>
+        <IconDisc
+          name={kind.icon}
+          size={18}
+          color={colors.onHero}
+          diameter={28}
+          ground={panel.colour}
+        />
         <Tappable
           aria-label={`Move to…, ${panel.label}`}
           onPress={() => onMove(panel.id)}
@@ -92,13 +97,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingLeft: INSET,
-  },
-  disc: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 28,
-    height: 28,
-    borderRadius: 14,
   },
   move: {
     justifyContent: 'center',

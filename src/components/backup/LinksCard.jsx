@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { deviceType, nameDevices } from '../../utils/deviceName';
-import OptionRow from '../arrange/OptionRow';
-import OptionSheet from '../arrange/OptionSheet';
 import Card from '../common/Card';
 import MutedText from '../common/MutedText';
+import OptionRow from '../common/OptionRow';
+import OptionSheet from '../common/OptionSheet';
 import DeviceLink from './DeviceLink';
 
 /** The device links that the owner confirms or changes before a restore. */

@@ -1,8 +1,9 @@
 import { useSelector } from 'react-redux';
 import { useScan } from '../../hooks/useScan';
 import { selectIsRejected } from '../../store/slices/connection';
-import EmptyState from '../common/EmptyState';
 import ActionButton from '../common/ActionButton';
+import EmptyState from '../common/EmptyState';
+import LoadFailure from '../common/LoadFailure';
 import MutedText from '../common/MutedText';
 import Placeholder from '../common/Placeholder';
 import RestorePlan from './RestorePlan';
@@ -32,13 +33,11 @@ export default function RestoreReview({ backup, onRestored, onReconnect }) {
   }
   if (scan.isError && !scan.isFetching) {
     return (
-      <EmptyState
-        icon="cloud-off-outline"
+      <LoadFailure
         title="The scan did not finish"
         message={`${scan.error.message}. ${WHY}`}
-      >
-        <ActionButton onPress={() => scan.refetch()}>Try again</ActionButton>
-      </EmptyState>
+        onRetry={() => scan.refetch()}
+      />
     );
   }
   return (

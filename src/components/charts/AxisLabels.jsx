@@ -1,8 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LABEL_HEIGHT } from '../../utils/chart/layout';
-import MutedText from '../common/MutedText';
-import { LARGEST_TEXT_SCALE } from './marks';
+import ChartLabel from './ChartLabel';
 
 // Wider than the space between two, so that no language's label is cut.
 const TIME_WIDTH = 112;
@@ -14,23 +13,19 @@ function AxisLabels({ layout }) {
   return (
     <View aria-hidden style={styles.layer}>
       {layout.valueTicks.map(({ value, label, y }) => (
-        <MutedText
+        <ChartLabel
           key={value}
-          numberOfLines={1}
-          maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
           style={[
             styles.label,
             { top: y - height / 2, right: layout.width - layout.labelWidth },
           ]}
         >
           {label}
-        </MutedText>
+        </ChartLabel>
       ))}
       {layout.timeTicks.map(({ at, label, x }) => (
-        <MutedText
+        <ChartLabel
           key={at}
-          numberOfLines={1}
-          maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
           style={[
             styles.label,
             styles.time,
@@ -38,7 +33,7 @@ function AxisLabels({ layout }) {
           ]}
         >
           {label}
-        </MutedText>
+        </ChartLabel>
       ))}
     </View>
   );
@@ -48,12 +43,6 @@ export default memo(AxisLabels);
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  label: {
-    position: 'absolute',
-    fontSize: 11,
-    lineHeight: LABEL_HEIGHT,
-    letterSpacing: 0,
-    fontVariant: ['tabular-nums'],
-  },
+  label: { position: 'absolute' },
   time: { bottom: 0, textAlign: 'center' },
 });

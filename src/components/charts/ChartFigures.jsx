@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import { valueLabel } from '../../utils/formatValue';
 import MutedText from '../common/MutedText';
+import NumberText from '../common/NumberText';
 
 const FIGURES = { lowest: 'Lowest', mean: 'Mean', highest: 'Highest' };
 
@@ -20,9 +21,7 @@ export default function ChartFigures({ series, info, panel }) {
             style={[styles.figure, { backgroundColor: colors.raised }]}
           >
             <MutedText variant="bodySmall">{name}</MutedText>
-            <Text variant="titleMedium" style={styles.value}>
-              {value}
-            </Text>
+            <NumberText variant="titleMedium">{value}</NumberText>
           </View>
         );
       })}
@@ -40,5 +39,4 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderRadius: 10,
   },
-  value: { fontWeight: '700', fontVariant: ['tabular-nums'] },
 });

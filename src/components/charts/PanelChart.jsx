@@ -1,13 +1,14 @@
 import { memo, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PERIODS } from '../../config/periods';
 import { useHistory } from '../../hooks/useHistory';
+import { useTextScale } from '../../hooks/useTextScale';
 import { chartLayout, LABEL_HEIGHT } from '../../utils/chart/layout';
 import { spreadLabel } from '../../utils/chart/words';
 import { formatAge } from '../../utils/formatTime';
-import MutedText from '../common/MutedText';
 import Placeholder from '../common/Placeholder';
 import ChartCanvas from './ChartCanvas';
+import ChartLabel from './ChartLabel';
 import { LARGEST_TEXT_SCALE } from './marks';
 
 // A point each quarter of an hour is about 3 kB, and fits the narrowest panel.
@@ -20,9 +21,7 @@ function PanelChart({ panel, width, height, isGreyed }) {
     PERIODS.day,
     COLUMNS,
   );
-  const { fontScale } = useWindowDimensions();
-  const plotHeight =
-    height - LABEL_HEIGHT * Math.min(fontScale, LARGEST_TEXT_SCALE);
+  const plotHeight = height - LABEL_HEIGHT * useTextScale(LARGEST_TEXT_SCALE);
   const layout = useMemo(
     () =>
       series && chartLayout(series, info, panel, { width, height: plotHeight }),
@@ -39,7 +38,7 @@ function PanelChart({ panel, width, height, isGreyed }) {
   if (!series) {
     return (
       <View style={[styles.empty, { width, height }]}>
-        <Caption>{error ? 'Chart not loaded' : 'No history'}</Caption>
+        <ChartLabel>{error ? 'Chart not loaded' : 'No history'}</ChartLabel>
       </View>
     );
   }
@@ -51,28 +50,16 @@ function PanelChart({ panel, width, height, isGreyed }) {
         isGreyed={isGreyed || series.isBehind}
       />
       {series.isBehind ? (
-        <Caption>Ends {formatAge(series.lastAt, series.end)}</Caption>
+        <ChartLabel>Ends {formatAge(series.lastAt, series.end)}</ChartLabel>
       ) : (
         <View style={styles.captions}>
-          <Caption>{PERIODS.day.label}</Caption>
-          <Caption>
+          <ChartLabel>{PERIODS.day.label}</ChartLabel>
+          <ChartLabel>
             {spreadLabel(series.lowest, series.highest, info, panel)}
-          </Caption>
+          </ChartLabel>
         </View>
       )}
     </View>
-  );
-}
-
-function Caption({ children }) {
-  return (
-    <MutedText
-      numberOfLines={1}
-      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
-      style={styles.caption}
-    >
-      {children}
-    </MutedText>
   );
 }
 
@@ -87,11 +74,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: 6,
-  },
-  caption: {
-    fontSize: 11,
-    lineHeight: LABEL_HEIGHT,
-    letterSpacing: 0,
-    fontVariant: ['tabular-nums'],
   },
 });

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { pointTime } from '../../utils/chart/timeAxis';
 import { spreadLabel } from '../../utils/chart/words';
 import { valueLabel } from '../../utils/formatValue';
 import MutedText from '../common/MutedText';
+import NumberText from '../common/NumberText';
 import { LARGEST_TEXT_SCALE } from './marks';
 
 const ONE_LINE = {
@@ -41,9 +41,9 @@ export default function PointReadout({
   const spread = spreadLabel(point.min, point.max, info, panel);
   return (
     <View accessible testID="chart-point" style={[styles.point, size]}>
-      <Text variant="titleSmall" style={styles.value} {...ONE_LINE}>
+      <NumberText variant="titleSmall" {...ONE_LINE}>
         {spread === mean ? mean : `${mean} (${spread})`}
-      </Text>
+      </NumberText>
       <MutedText variant="bodySmall" {...ONE_LINE}>
         {pointTime(point.at, series)}
       </MutedText>
@@ -60,5 +60,4 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   point: { alignItems: 'center' },
-  value: { fontWeight: '700', fontVariant: ['tabular-nums'] },
 });

@@ -1,13 +1,13 @@
 import { useMemo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import { useChartTouch } from '../../hooks/useChartTouch';
+import { View } from 'react-native';
+import { useTextScale } from '../../hooks/useTextScale';
 import { chartLayout } from '../../utils/chart/layout';
 import { nearestPoint } from '../../utils/chart/series';
 import AxisLabels from './AxisLabels';
 import ChartCanvas from './ChartCanvas';
 import ChartCursor from './ChartCursor';
 import ChartLegend from './ChartLegend';
+import ChartSurface from './ChartSurface';
 import { LARGEST_TEXT_SCALE } from './marks';
 import PointReadout from './PointReadout';
 
@@ -20,8 +20,7 @@ export default function TouchChart({
   width,
   height,
 }) {
-  const { fontScale } = useWindowDimensions();
-  const textScale = Math.min(fontScale, LARGEST_TEXT_SCALE);
+  const textScale = useTextScale(LARGEST_TEXT_SCALE);
   const layout = useMemo(
     () =>
       chartLayout(series, info, panel, {
@@ -36,7 +35,6 @@ export default function TouchChart({
   const [touchedX, setTouchedX] = useState(null);
   const point =
     touchedX === null ? null : nearestPoint(series, layout.x.invert(touchedX));
-  const gesture = useChartTouch(({ x }) => setTouchedX(x));
 
   return (
     <View>
@@ -47,15 +45,13 @@ export default function TouchChart({
         panel={panel}
         textScale={textScale}
       />
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View accessible role="img" aria-label={summary} collapsable={false}>
-          <ChartCanvas layout={layout} colour={panel.colour} />
-          <AxisLabels layout={layout} />
-          {point && (
-            <ChartCursor layout={layout} point={point} colour={panel.colour} />
-          )}
-        </View>
-      </GestureDetector>
+      <ChartSurface label={summary} onTouch={setTouchedX}>
+        <ChartCanvas layout={layout} colour={panel.colour} />
+        <AxisLabels layout={layout} />
+        {point && (
+          <ChartCursor layout={layout} point={point} colour={panel.colour} />
+        )}
+      </ChartSurface>
       <ChartLegend colour={panel.colour} limits={layout.limits} />
     </View>
   );

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { TOUCH_TARGET } from '../../config/layout';
+import { choiceColours } from './choiceColours';
 import Glyph from './Glyph';
 import Tappable from './Tappable';
 
@@ -15,11 +16,7 @@ export default function Choices({ label, options, value, onChange }) {
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => {
         const isChosen = option.value === value;
-        const color = isChosen ? colors.onPrimary : colors.primary;
-        const fill = {
-          backgroundColor: isChosen ? colors.primary : colors.background,
-          borderColor: isChosen ? colors.primary : colors.outlineVariant,
-        };
+        const { color, fill } = choiceColours(colors, isChosen);
         return (
           <Tappable
             key={option.value}

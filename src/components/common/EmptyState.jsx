@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { GAP } from '../../config/layout';
-import Glyph from './Glyph';
+import { useScreenSize } from '../../hooks/useScreenSize';
+import IconDisc from './IconDisc';
 import MutedText from './MutedText';
 import Title from './Title';
 
@@ -11,15 +12,20 @@ const HEIGHT_FOR_ICON = 400;
 /** Says why there is nothing to show. Its children are what to do next. */
 export default function EmptyState({ icon, title, message, children }) {
   const { colors } = useTheme();
-  const { height, fontScale } = useWindowDimensions();
-  const hasRoom = height / fontScale >= HEIGHT_FOR_ICON;
+  const { scaledHeight } = useScreenSize();
+  const hasRoom = scaledHeight >= HEIGHT_FOR_ICON;
 
   return (
     <View style={styles.block}>
       {hasRoom && (
-        <View style={[styles.disc, { backgroundColor: colors.surface }]}>
-          <Glyph name={icon} size={40} color={colors.secondary} />
-        </View>
+        <IconDisc
+          name={icon}
+          size={40}
+          color={colors.secondary}
+          diameter={84}
+          ground={colors.surface}
+          style={styles.disc}
+        />
       )}
       <Title style={styles.words}>{title}</Title>
       <MutedText style={styles.words}>{message}</MutedText>
@@ -37,14 +43,7 @@ const styles = StyleSheet.create({
     paddingVertical: 16,
     gap: GAP,
   },
-  disc: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 84,
-    height: 84,
-    marginTop: 16,
-    borderRadius: 42,
-  },
+  disc: { marginTop: 16 },
   words: { textAlign: 'center' },
   actions: { alignSelf: 'stretch', marginTop: 8, gap: GAP },
 });

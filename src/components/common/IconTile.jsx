@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { CARD_RADIUS } from '../../config/layout';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import Glyph from './Glyph';
 
 const NARROWEST_SCREEN = 220;
@@ -8,8 +9,8 @@ const NARROWEST_SCREEN = 220;
 /** The icon at the start of a row. It gives way where large text needs the width. */
 export default function IconTile({ name }) {
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  if (width / fontScale < NARROWEST_SCREEN) {
+  const { scaledWidth } = useScreenSize();
+  if (scaledWidth < NARROWEST_SCREEN) {
     return null;
   }
   return (

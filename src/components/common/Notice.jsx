@@ -3,18 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { CARD_RADIUS, GAP } from '../../config/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { LOOKS } from '../../utils/panelWords';
 import ActionButton from './ActionButton';
 import Glyph from './Glyph';
 
 const TONES = {
   info: { icon: 'information-outline', ink: 'primary', ground: 'surface' },
-  good: { icon: 'check-circle', ink: 'good', ground: 'surface' },
-  warning: { icon: 'alert', ink: 'warning', ground: 'warningSurface' },
-  critical: {
-    icon: 'alert-octagon',
-    ink: 'critical',
-    ground: 'criticalSurface',
-  },
+  good: LOOKS.normal,
+  warning: LOOKS.warning,
+  critical: LOOKS.critical,
 };
 
 /** An inline message, with at most one thing to do about it. */

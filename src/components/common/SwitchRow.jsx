@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Switch, Text, useTheme } from 'react-native-paper';
 import { GAP, TOUCH_TARGET } from '../../config/layout';
+import MutedText from './MutedText';
 
 export default function SwitchRow({ label, description, value, onChange }) {
   const { colors } = useTheme();
@@ -22,11 +23,7 @@ export default function SwitchRow({ label, description, value, onChange }) {
           onValueChange={onChange}
         />
       </View>
-      {description ? (
-        <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
-          {description}
-        </Text>
-      ) : null}
+      {description ? <MutedText>{description}</MutedText> : null}
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import { memo } from 'react';
-import { StyleSheet, Text, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { DARK_PALETTE } from '../../config/palette';
 import { usePanelView } from '../../hooks/usePanelView';
+import { useTextScale } from '../../hooks/useTextScale';
 import { isGreyed, lookOf } from '../../utils/panelWords';
 import PanelButton from '../panels/PanelButton';
 import Readout from '../panels/Readout';
@@ -39,7 +40,7 @@ function inksFor(look, colors) {
 /** A starred panel's value, on the hero. */
 function FavouriteCard({ panel, width, onPress }) {
   const { colors } = useTheme();
-  const scale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const scale = useTextScale(MAX_TEXT_SCALE);
   const { condition, selectView } = usePanelView(panel);
   const look = lookOf(condition);
   const inks = inksFor(look, colors);

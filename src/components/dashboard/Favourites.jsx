@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useTextScale } from '../../hooks/useTextScale';
 import FavouriteCard, { MAX_TEXT_SCALE } from './FavouriteCard';
 
 const GAP = 8;
@@ -17,7 +18,7 @@ function cardWidth(count, room, narrowest) {
 
 /** The starred panels in one row `width` wide, however many there are. */
 export default function Favourites({ panels, width, inset = 0, onPress }) {
-  const scale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const scale = useTextScale(MAX_TEXT_SCALE);
   const room = width - 2 * inset;
   const each = cardWidth(panels.length, room, NARROWEST_CARD * scale);
 

@@ -6,6 +6,7 @@ import { LOOKS } from '../../utils/panelWords';
 import Card from '../common/Card';
 import Glyph from '../common/Glyph';
 import MutedText from '../common/MutedText';
+import NumberText from '../common/NumberText';
 
 /** When a panel warns, and whether the owner is told. */
 export default function LimitsSummary({ panel, info }) {
@@ -33,9 +34,9 @@ export default function LimitsSummary({ panel, info }) {
             <Text variant="bodyMedium" style={styles.rule}>
               {rule}
             </Text>
-            <Text variant="titleSmall" style={styles.value}>
+            <NumberText variant="titleSmall" style={styles.value}>
               {value}
-            </Text>
+            </NumberText>
           </View>
         </View>
       ))}
@@ -62,5 +63,5 @@ const styles = StyleSheet.create({
     columnGap: GAP,
   },
   rule: { flexShrink: 1 },
-  value: { flexShrink: 1, fontWeight: '700', fontVariant: ['tabular-nums'] },
+  value: { flexShrink: 1 },
 });

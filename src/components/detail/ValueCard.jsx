@@ -5,10 +5,11 @@ import { useNow } from '../../hooks/useNow';
 import { usePanelView } from '../../hooks/usePanelView';
 import { useScreenSize } from '../../hooks/useScreenSize';
 import { updateWords } from '../../utils/panelDetails';
-import { badgeOf, isGreyed, LOOKS, lookOf } from '../../utils/panelWords';
+import { badgeOf, LOOKS, lookOf } from '../../utils/panelWords';
 import Card from '../common/Card';
 import MutedText from '../common/MutedText';
 import Readout from '../panels/Readout';
+import { readoutInks } from '../panels/readoutInks';
 import StateBadge from '../panels/StateBadge';
 
 /** A panel's value at its largest, with its `source`, state and age. */
@@ -22,17 +23,13 @@ export default function ValueCard({ panel, source, width }) {
   const badge = badgeOf(panel, condition);
   // The time beside it already says that a value is up to date.
   const hasBadge = badge !== null && badge !== 'upToDate';
-  const { ink, ground } = LOOKS[look];
-  const inks = {
-    number: look === 'normal' ? colors.onSurface : colors[ink],
-    muted: isGreyed(look) ? colors.outOfDate : colors.onSurfaceVariant,
-  };
+  const inks = readoutInks(colors, look);
 
   return (
     <Card
       accessible
       testID="detail-value"
-      style={[styles.card, { backgroundColor: colors[ground] }]}
+      style={[styles.card, { backgroundColor: colors[LOOKS[look].ground] }]}
     >
       <MutedText variant="labelLarge">{source}</MutedText>
       <Readout

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { CARD_RADIUS, GAP, GUTTER } from '../../config/layout';
-import Glyph from '../common/Glyph';
+import IconDisc from '../common/IconDisc';
 import MutedText from '../common/MutedText';
 
 /** The top of a device's card. */
@@ -13,9 +13,12 @@ export default function DeviceHeading({ device }) {
       role="heading"
       style={[styles.heading, { backgroundColor: colors.surfaceVariant }]}
     >
-      <View style={[styles.disc, { backgroundColor: colors.primary }]}>
-        <Glyph name={device.icon} color={colors.onPrimary} />
-      </View>
+      <IconDisc
+        name={device.icon}
+        color={colors.onPrimary}
+        diameter={36}
+        ground={colors.primary}
+      />
       <View style={styles.words}>
         <Text
           variant="titleMedium"
@@ -42,13 +45,6 @@ const styles = StyleSheet.create({
     gap: GAP,
     borderTopLeftRadius: CARD_RADIUS,
     borderTopRightRadius: CARD_RADIUS,
-  },
-  disc: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 36,
-    height: 36,
-    borderRadius: 18,
   },
   words: { flex: 1 },
   name: { fontWeight: '700' },

@@ -1,17 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { TOUCH_TARGET } from '../../config/layout';
+import { choiceColours } from '../common/choiceColours';
 import Glyph from '../common/Glyph';
 import Tappable from '../common/Tappable';
 
 /** A filter that is on or off. Paper's chip is too low for a thumb. */
 export default function FilterChip({ role, label, icon, isOn, onPress }) {
   const { colors } = useTheme();
-  const color = isOn ? colors.onPrimary : colors.primary;
-  const fill = {
-    backgroundColor: isOn ? colors.primary : colors.background,
-    borderColor: isOn ? colors.primary : colors.outlineVariant,
-  };
+  const { color, fill } = choiceColours(colors, isOn);
 
   return (
     <Tappable

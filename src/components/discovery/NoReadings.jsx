@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../config/layout';
 import ActionButton from '../common/ActionButton';
 import EmptyState from '../common/EmptyState';
+import LoadFailure from '../common/LoadFailure';
 import MutedText from '../common/MutedText';
 import Placeholder from '../common/Placeholder';
 
@@ -15,14 +16,20 @@ export default function NoReadings({ isScanning, error, onRetry }) {
       </View>
     );
   }
+  if (error) {
+    return (
+      <LoadFailure
+        title="The scan did not finish"
+        message={error.message}
+        onRetry={onRetry}
+      />
+    );
+  }
   return (
     <EmptyState
-      icon={error ? 'cloud-off-outline' : 'radar'}
-      title={error ? 'The scan did not finish' : 'No readings found'}
-      message={
-        error?.message ??
-        'Check that the gateway is switched on and connected to the portal.'
-      }
+      icon="radar"
+      title="No readings found"
+      message="Check that the gateway is switched on and connected to the portal."
     >
       <ActionButton onPress={onRetry}>Try again</ActionButton>
     </EmptyState>

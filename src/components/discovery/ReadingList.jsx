@@ -1,8 +1,9 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { usePagePadding } from '../../hooks/usePagePadding';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { useWatchInView } from '../../hooks/useWatchInView';
 import VirtualList from '../common/VirtualList';
 import DeviceFoot from './DeviceFoot';
@@ -32,8 +33,8 @@ export default function ReadingList({
   const { background } = useTheme().colors;
   const { paddingHorizontal, paddingBottom } = usePagePadding();
   const isStill = useReducedMotion();
-  const { height, fontScale } = useWindowDimensions();
-  const isCramped = height / fontScale < HEIGHT_FOR_A_PREVIEW;
+  const { scaledHeight } = useScreenSize();
+  const isCramped = scaledHeight < HEIGHT_FOR_A_PREVIEW;
   const scroller = useRef(null);
   const [previewedId, setPreviewedId] = useState(null);
   // A heading must never be left stuck over the filters.
@@ -94,7 +95,6 @@ export default function ReadingList({
   return (
     <VirtualList
       ref={scroller}
-      testID="reading-list"
       data={rows}
       keyExtractor={idOf}
       getItemType={typeOf}

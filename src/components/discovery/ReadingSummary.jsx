@@ -7,6 +7,7 @@ import { isUsable, valueLabel } from '../../utils/formatValue';
 import { listedValue } from '../../utils/listedValue';
 import Glyph from '../common/Glyph';
 import MutedText from '../common/MutedText';
+import NumberText from '../common/NumberText';
 
 /** A row's name, value and marks, which a screen reader says as one. */
 export default function ReadingSummary({
@@ -41,12 +42,12 @@ export default function ReadingSummary({
     >
       <Text variant="bodyMedium">{info.name}</Text>
       <View style={styles.line}>
-        <Text
+        <NumberText
           variant="titleMedium"
           style={[styles.value, !isCurrent && { color: colors.outOfDate }]}
         >
           {shown}
-        </Text>
+        </NumberText>
         {age && <MutedText variant="bodySmall">{age}</MutedText>}
       </View>
       <View style={styles.line}>
@@ -79,12 +80,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 8,
   },
-  value: {
-    flexShrink: 1,
-    fontSize: 18,
-    fontWeight: '700',
-    fontVariant: ['tabular-nums'],
-  },
+  value: { flexShrink: 1, fontSize: 18 },
   mark: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   markWord: { letterSpacing: 0 },
 });

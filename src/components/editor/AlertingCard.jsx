@@ -3,8 +3,7 @@ import { formatDuration } from '../../utils/formatValue';
 import { canAlert } from '../../utils/panelOptions';
 import AlertLimitsNote from '../alerts/AlertLimitsNote';
 import Card from '../common/Card';
-import Choices from '../common/Choices';
-import FieldGroup from '../common/FieldGroup';
+import LabelledChoices from '../common/LabelledChoices';
 import Notice from '../common/Notice';
 import SwitchRow from '../common/SwitchRow';
 
@@ -49,17 +48,13 @@ export default function AlertingCard({ form: { draft, options, change } }) {
       )}
       <AlertLimitsNote isOn={draft.alertEnabled} />
       {draft.alertEnabled && (
-        <FieldGroup
-          caption="Hold time"
+        <LabelledChoices
+          label="Hold time"
           help="How long it must last before you are told. It keeps sloshing water and short peaks quiet."
-        >
-          <Choices
-            label="Hold time"
-            options={holdChoices(draft.holdSeconds)}
-            value={draft.holdSeconds}
-            onChange={holdSeconds => change({ holdSeconds })}
-          />
-        </FieldGroup>
+          options={holdChoices(draft.holdSeconds)}
+          value={draft.holdSeconds}
+          onChange={holdSeconds => change({ holdSeconds })}
+        />
       )}
     </Card>
   );

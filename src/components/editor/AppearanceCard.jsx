@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { MAX_DECIMALS } from '../../utils/panelSchema';
 import Card from '../common/Card';
-import Choices from '../common/Choices';
 import FieldGroup from '../common/FieldGroup';
 import FormField from '../common/FormField';
+import LabelledChoices from '../common/LabelledChoices';
 import ColourPicker from './ColourPicker';
 
 const DECIMALS = Array.from({ length: MAX_DECIMALS + 1 }, (_, value) => ({
@@ -24,14 +24,12 @@ export default function AppearanceCard({ form, anchor }) {
         />
       </View>
       {options.units.length > 0 && (
-        <FieldGroup caption="Unit">
-          <Choices
-            label="Unit"
-            options={options.units.map(unit => ({ value: unit, label: unit }))}
-            value={draft.unit}
-            onChange={changeUnit}
-          />
-        </FieldGroup>
+        <LabelledChoices
+          label="Unit"
+          options={options.units.map(unit => ({ value: unit, label: unit }))}
+          value={draft.unit}
+          onChange={changeUnit}
+        />
       )}
       {options.hasFreeUnit && (
         <View ref={anchor('unit')} collapsable={false}>
@@ -47,14 +45,12 @@ export default function AppearanceCard({ form, anchor }) {
         </View>
       )}
       {options.hasDecimals && (
-        <FieldGroup caption="Decimals">
-          <Choices
-            label="Decimals"
-            options={DECIMALS}
-            value={draft.decimals}
-            onChange={decimals => change({ decimals })}
-          />
-        </FieldGroup>
+        <LabelledChoices
+          label="Decimals"
+          options={DECIMALS}
+          value={draft.decimals}
+          onChange={decimals => change({ decimals })}
+        />
       )}
       <FieldGroup caption="Colour">
         <ColourPicker

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../config/layout';
 import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { useScreenSize } from '../../hooks/useScreenSize';
@@ -24,10 +24,10 @@ export default function EditorPage({
   onSave,
   children,
 }) {
-  const { height, fontScale } = useWindowDimensions();
+  const { isShort, scaledHeight } = useScreenSize();
   const isKeyboardOpen = useIsKeyboardOpen();
-  const isPinned = height / fontScale >= HEIGHT_TO_PIN_PREVIEW;
-  const hasSaveBar = !useScreenSize().isShort;
+  const isPinned = scaledHeight >= HEIGHT_TO_PIN_PREVIEW;
+  const hasSaveBar = !isShort;
   const preview = <DraftPreview form={form} isOnHero={isPinned} />;
 
   return (

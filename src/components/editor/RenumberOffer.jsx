@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectDeviceNames } from '../../store/selectors/readings';
+import { countOf } from '../../utils/countOf';
 import { splitReadingId } from '../../utils/readingId';
 import Notice from '../common/Notice';
 import Question from '../common/Question';
@@ -16,8 +17,7 @@ export default function RenumberOffer({
   const { deviceId, panels } = renumbering;
   const name = useSelector(state => selectDeviceNames(state)[deviceId]);
   const [isAsking, setIsAsking] = useState(false);
-  const action =
-    panels.length === 1 ? 'Relink 1 panel' : `Relink ${panels.length} panels`;
+  const action = `Relink ${countOf(panels.length, 'panel')}`;
   const labels = panels.map(({ label }) => `“${label}”`).join(', ');
 
   function confirm() {

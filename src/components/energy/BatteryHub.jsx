@@ -3,6 +3,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { batteryWords } from '../../utils/energy/flowWords';
 import { gaugeFill } from '../../utils/gaugeScale';
 import Card from '../common/Card';
+import NumberText from '../common/NumberText';
 import StateBadge from '../panels/StateBadge';
 import { LARGEST_NUMBER_SCALE } from './looks';
 
@@ -42,24 +43,24 @@ export default function BatteryHub({ battery, now }) {
           <Text variant="labelLarge" style={muted}>
             Battery
           </Text>
-          <Text
+          <NumberText
             maxFontSizeMultiplier={LARGEST_NUMBER_SCALE}
-            style={[styles.number, styles.charge, strong]}
+            style={[styles.charge, strong]}
           >
             {words.charge}
-          </Text>
+          </NumberText>
         </View>
         <View style={!isStacked && styles.power}>
           <Text variant="labelLarge" style={muted}>
             {words.activity}
           </Text>
-          <Text
+          <NumberText
             variant="headlineSmall"
             maxFontSizeMultiplier={LARGEST_NUMBER_SCALE}
-            style={[styles.number, strong]}
+            style={strong}
           >
             {words.power}
-          </Text>
+          </NumberText>
           <Text variant="bodySmall" style={[styles.volts, muted]}>
             {words.volts}
           </Text>
@@ -91,7 +92,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 12,
   },
-  number: { fontWeight: '700', fontVariant: ['tabular-nums'] },
   charge: { fontSize: 44, lineHeight: 52 },
   power: { flexGrow: 1, alignItems: 'flex-end' },
   volts: { fontVariant: ['tabular-nums'] },

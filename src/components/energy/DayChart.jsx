@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useCardWidth } from '../../hooks/useCardWidth';
-import { useChartTouch } from '../../hooks/useChartTouch';
+import { useTextScale } from '../../hooks/useTextScale';
 import { barLayout, dayAt } from '../../utils/energy/barLayout';
 import AxisLabels from '../charts/AxisLabels';
+import ChartSurface from '../charts/ChartSurface';
 import { LARGEST_TEXT_SCALE } from '../charts/marks';
 import MutedText from '../common/MutedText';
 import DayBars from './DayBars';
@@ -17,15 +17,13 @@ const HEIGHT = 200;
 export default function DayChart({ days, isGreyed }) {
   const { colors } = useTheme();
   const width = useCardWidth();
-  const { fontScale } = useWindowDimensions();
-  const textScale = Math.min(fontScale, LARGEST_TEXT_SCALE);
+  const textScale = useTextScale(LARGEST_TEXT_SCALE);
   const layout = useMemo(
     () => barLayout(days, { width, height: HEIGHT, textScale }),
     [days, width, textScale],
   );
 
   const [chosen, setChosen] = useState(days.length - 1);
-  const gesture = useChartTouch(({ x }) => setChosen(dayAt(layout, x)));
   const highlight = {
     left: layout.slot(chosen),
     width: layout.slot.bandwidth(),
@@ -42,18 +40,14 @@ export default function DayChart({ days, isGreyed }) {
         onEarlier={chosen > 0 ? () => setChosen(chosen - 1) : null}
         onLater={chosen < days.length - 1 ? () => setChosen(chosen + 1) : null}
       />
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          role="img"
-          aria-label={`Bars of solar yield and use for ${days.length} days`}
-          collapsable={false}
-        >
-          <View style={[styles.highlight, highlight]} />
-          <DayBars layout={layout} isGreyed={isGreyed} />
-          <AxisLabels layout={layout} />
-        </View>
-      </GestureDetector>
+      <ChartSurface
+        label={`Bars of solar yield and use for ${days.length} days`}
+        onTouch={x => setChosen(dayAt(layout, x))}
+      >
+        <View style={[styles.highlight, highlight]} />
+        <DayBars layout={layout} isGreyed={isGreyed} />
+        <AxisLabels layout={layout} />
+      </ChartSurface>
       {layout.blanks.length > 0 && (
         <MutedText variant="bodySmall">
           A cross marks a day without data.

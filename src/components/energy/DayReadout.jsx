@@ -6,6 +6,7 @@ import { dayTitle, energyLabel, spokenDay } from '../../utils/energy/dayWords';
 import { LARGEST_TEXT_SCALE } from '../charts/marks';
 import Glyph from '../common/Glyph';
 import MutedText from '../common/MutedText';
+import NumberText from '../common/NumberText';
 import { PART_LOOKS } from './looks';
 
 const SIDE_NAMES = { solar: 'Solar', use: 'Use' };
@@ -44,9 +45,9 @@ export default function DayReadout({ day, isGreyed, onEarlier, onLater }) {
               color={isGreyed ? colors.outOfDate : PART_LOOKS[side].colour}
             />
             <MutedText>{SIDE_NAMES[side]}</MutedText>
-            <Text variant="bodyMedium" style={[styles.value, grey]}>
+            <NumberText variant="bodyMedium" style={grey}>
               {day[side].kWh === null ? 'No data' : energyLabel(day[side])}
-            </Text>
+            </NumberText>
           </View>
         ))}
       </View>
@@ -81,5 +82,4 @@ const styles = StyleSheet.create({
     columnGap: 14,
   },
   side: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  value: { fontWeight: '700', fontVariant: ['tabular-nums'] },
 });

@@ -3,12 +3,12 @@ import { SIDES, totalOf } from '../../utils/energy/days';
 import { coverageNote, energyLabel } from '../../utils/energy/dayWords';
 import Card from '../common/Card';
 import EmptyState from '../common/EmptyState';
+import LoadFailure from '../common/LoadFailure';
 import MutedText from '../common/MutedText';
 import Placeholder from '../common/Placeholder';
 import DayChart from './DayChart';
 import Figure from './Figure';
 import Figures from './Figures';
-import LoadFailure from './LoadFailure';
 import { PART_LOOKS } from './looks';
 import OldReplyNotice from './OldReplyNotice';
 
@@ -23,7 +23,7 @@ export default function DaysReport({ count }) {
     return <Placeholder rows={2} height={210} label="Loading days" />;
   }
   if (!days) {
-    return <LoadFailure error={reply.error} onRetry={reply.retry} />;
+    return <LoadFailure message={reply.error.message} onRetry={reply.retry} />;
   }
   const totals = SIDES.map(side => ({ side, ...totalOf(days, side) }));
   if (totals.every(({ dayCount }) => dayCount === 0)) {

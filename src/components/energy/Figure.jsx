@@ -1,8 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import Card from '../common/Card';
+import NumberText from '../common/NumberText';
 import IconChip from './IconChip';
-import { LARGEST_NUMBER_SCALE } from './looks';
+import { LARGEST_NUMBER_SCALE, cardStyles } from './looks';
 
 const NARROWEST = 132;
 
@@ -10,11 +11,7 @@ const NARROWEST = 132;
 export default function Figure({ look, label, value, unit, note, isGreyed }) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const ground = isGreyed && { backgroundColor: colors.outOfDateSurface };
-  const strong = { color: isGreyed ? colors.outOfDate : colors.onSurface };
-  const muted = {
-    color: isGreyed ? colors.outOfDate : colors.onSurfaceVariant,
-  };
+  const { ground, strong, muted } = cardStyles(colors, isGreyed);
 
   return (
     <Card
@@ -29,10 +26,10 @@ export default function Figure({ look, label, value, unit, note, isGreyed }) {
         </Text>
       </View>
       <View>
-        <Text
+        <NumberText
           variant="titleLarge"
           maxFontSizeMultiplier={LARGEST_NUMBER_SCALE}
-          style={[styles.value, strong]}
+          style={strong}
         >
           {value}
           {unit && (
@@ -41,7 +38,7 @@ export default function Figure({ look, label, value, unit, note, isGreyed }) {
               {unit}
             </Text>
           )}
-        </Text>
+        </NumberText>
         <Text variant="bodySmall" style={muted}>
           {note}
         </Text>
@@ -54,5 +51,4 @@ const styles = StyleSheet.create({
   figure: { flexGrow: 1, flexShrink: 1, padding: 12, gap: 8 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   label: { flex: 1 },
-  value: { fontWeight: '700', fontVariant: ['tabular-nums'] },
 });

@@ -2,19 +2,15 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import Card from '../common/Card';
+import NumberText from '../common/NumberText';
 import IconChip from './IconChip';
-import { LARGEST_NUMBER_SCALE, PART_LOOKS } from './looks';
+import { LARGEST_NUMBER_SCALE, PART_LOOKS, cardStyles } from './looks';
 
 /** A source or a load, from its `partWords`: a tile, or with `isRow` a row. */
 function FlowPart({ id, label, isGreyed, isIdle, isRow, isWide, ...words }) {
   const { colors } = useTheme();
-  const ground = isGreyed && { backgroundColor: colors.outOfDateSurface };
-  const strong = { color: isGreyed ? colors.outOfDate : colors.onSurface };
-  const muted = [
-    { color: isGreyed ? colors.outOfDate : colors.onSurfaceVariant },
-    styles.small,
-    !isRow && styles.centred,
-  ];
+  const { ground, strong, muted } = cardStyles(colors, isGreyed);
+  const small = [muted, styles.small, !isRow && styles.centred];
 
   return (
     <Card
@@ -24,17 +20,17 @@ function FlowPart({ id, label, isGreyed, isIdle, isRow, isWide, ...words }) {
     >
       <IconChip {...PART_LOOKS[id]} isQuiet={isIdle} isGreyed={isGreyed} />
       <View style={isRow ? styles.beside : styles.below}>
-        <Text variant="labelMedium" style={muted}>
+        <Text variant="labelMedium" style={small}>
           {label}
         </Text>
-        <Text
+        <NumberText
           maxFontSizeMultiplier={LARGEST_NUMBER_SCALE}
           style={[styles.power, isWide && styles.large, strong]}
         >
           {words.power}
-        </Text>
+        </NumberText>
         {[words.note, words.doubt, words.age].filter(Boolean).map(line => (
-          <Text key={line} variant="bodySmall" style={muted}>
+          <Text key={line} variant="bodySmall" style={small}>
             {line}
           </Text>
         ))}
@@ -63,11 +59,6 @@ const styles = StyleSheet.create({
   beside: { flex: 1 },
   small: { letterSpacing: 0 },
   centred: { textAlign: 'center' },
-  power: {
-    fontSize: 18,
-    lineHeight: 26,
-    fontWeight: '700',
-    fontVariant: ['tabular-nums'],
-  },
+  power: { fontSize: 18, lineHeight: 26 },
   large: { fontSize: 23, lineHeight: 32 },
 });

@@ -1,7 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import { energyLabel } from '../../utils/energy/dayWords';
 import MutedText from '../common/MutedText';
+import NumberText from '../common/NumberText';
 import { LARGEST_NUMBER_SCALE, PART_LOOKS } from './looks';
 
 const NARROWEST = 110;
@@ -20,13 +21,13 @@ export default function ForecastDay({ day, isGreyed }) {
       style={[styles.day, { flexBasis: NARROWEST * fontScale }]}
     >
       <MutedText variant="labelLarge">{day.name}</MutedText>
-      <Text
+      <NumberText
         variant="titleLarge"
         maxFontSizeMultiplier={LARGEST_NUMBER_SCALE}
-        style={[styles.value, isGreyed && { color: colors.outOfDate }]}
+        style={isGreyed && { color: colors.outOfDate }}
       >
         {energyLabel(day)}
-      </Text>
+      </NumberText>
       <View style={styles.hours}>
         {day.bars.map(({ at, share, isPast }) => (
           <View
@@ -45,7 +46,6 @@ export default function ForecastDay({ day, isGreyed }) {
 
 const styles = StyleSheet.create({
   day: { flexGrow: 1, flexShrink: 1 },
-  value: { fontWeight: '700', fontVariant: ['tabular-nums'] },
   hours: {
     flexDirection: 'row',
     alignItems: 'flex-end',

@@ -3,9 +3,9 @@ import { useTheme } from 'react-native-paper';
 import { NIGHT_HOURS } from '../../utils/energy/nights';
 import Card from '../common/Card';
 import EmptyState from '../common/EmptyState';
+import LoadFailure from '../common/LoadFailure';
 import MutedText from '../common/MutedText';
 import Placeholder from '../common/Placeholder';
-import LoadFailure from './LoadFailure';
 import NightRow from './NightRow';
 import OldReplyNotice from './OldReplyNotice';
 
@@ -20,7 +20,7 @@ export default function NightList({ reply, chargeNow }) {
     return <Placeholder rows={7} height={56} label="Loading nights" />;
   }
   if (!nights) {
-    return <LoadFailure error={reply.error} onRetry={reply.retry} />;
+    return <LoadFailure message={reply.error.message} onRetry={reply.retry} />;
   }
   if (nights.every(({ marks }) => marks.includes('empty'))) {
     return (

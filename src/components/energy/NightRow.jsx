@@ -8,6 +8,7 @@ import {
 } from '../../utils/energy/nightWords';
 import Glyph from '../common/Glyph';
 import MutedText from '../common/MutedText';
+import NumberText from '../common/NumberText';
 import ChargeSpan from './ChargeSpan';
 
 export default function NightRow({ night, chargeNow, colour }) {
@@ -23,9 +24,7 @@ export default function NightRow({ night, chargeNow, colour }) {
         <Text variant="titleSmall">
           {night.weekday} {night.date}
         </Text>
-        <Text variant="titleMedium" style={styles.charges}>
-          {chargesLabel(night)}
-        </Text>
+        <NumberText variant="titleMedium">{chargesLabel(night)}</NumberText>
       </View>
       <ChargeSpan night={night} chargeNow={chargeNow} colour={colour} />
       <View style={styles.line}>
@@ -62,7 +61,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 8,
   },
-  charges: { fontWeight: '700', fontVariant: ['tabular-nums'] },
   marks: {
     flexDirection: 'row',
     flexShrink: 1,

@@ -5,15 +5,16 @@ import { useSelector } from 'react-redux';
 import { GUTTER } from '../../config/layout';
 import { useCardWidth } from '../../hooks/useCardWidth';
 import { useEnergyFlow } from '../../hooks/useEnergyFlow';
+import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useNow } from '../../hooks/useNow';
 import { selectStatus } from '../../store/selectors/status';
 import ActionButton from '../common/ActionButton';
 import EmptyState from '../common/EmptyState';
+import LoadFailure from '../common/LoadFailure';
 import MutedText from '../common/MutedText';
 import Notice from '../common/Notice';
 import Placeholder from '../common/Placeholder';
 import BatteryHub from './BatteryHub';
-import LoadFailure from './LoadFailure';
 import PartGroup from './PartGroup';
 
 const DOUBTS = {
@@ -31,7 +32,7 @@ const ORIGINS = {
 export default function NowView() {
   const { flow, plan, isScanned, scan } = useEnergyFlow();
   const status = useSelector(selectStatus);
-  const isActive = useSelector(state => state.session.isActive);
+  const isActive = useIsAppActive();
   const isFocused = useIsFocused();
   const isStill = useReducedMotion();
   const width = useCardWidth() + 2 * GUTTER;
@@ -40,7 +41,7 @@ export default function NowView() {
   const rescan = () => scan.refetch();
 
   if (!isScanned && scan.error && !scan.isFetching) {
-    return <LoadFailure error={scan.error} onRetry={rescan} />;
+    return <LoadFailure message={scan.error.message} onRetry={rescan} />;
   }
   if (!isScanned || scan.isFetching) {
     return <Placeholder rows={3} height={140} label="Loading power flow" />;

@@ -5,7 +5,7 @@ import { distancesAlong } from '../../utils/energy/wires';
 const SIZE = 10;
 const POINTS_A_SECOND = 55;
 
-/** A dot that travels along a wire. It is a CSS animation, so no JavaScript runs per frame. */
+/** A dot that travels along a wire. Reanimated plays its keyframes, so no JavaScript runs per frame. */
 export default function Spark({ points, colour }) {
   const distances = distancesAlong(points);
   const length = distances[distances.length - 1];

@@ -18,3 +18,12 @@ export const PART_LOOKS = {
 
 /** Numbers start large, so they grow with the phone's text size only this far. */
 export const LARGEST_NUMBER_SCALE = 1.6;
+
+/** The styles of a card with a number on it: its `ground`, and its `strong` and `muted` text. */
+export function cardStyles(colors, isGreyed) {
+  return {
+    ground: isGreyed && { backgroundColor: colors.outOfDateSurface },
+    strong: { color: isGreyed ? colors.outOfDate : colors.onSurface },
+    muted: { color: isGreyed ? colors.outOfDate : colors.onSurfaceVariant },
+  };
+}

@@ -5,12 +5,13 @@ import { CARD_RADIUS, CARD_SHADOW, GAP } from '../../config/layout';
 import { usePanelView } from '../../hooks/usePanelView';
 import { useScreenSize } from '../../hooks/useScreenSize';
 import { panelSizes } from '../../utils/panelSizes';
-import { LOOKS, isGreyed, lookOf } from '../../utils/panelWords';
+import { LOOKS, lookOf } from '../../utils/panelWords';
 import BarBody from './BarBody';
 import ChartBody from './ChartBody';
 import DialBody from './DialBody';
 import PanelButton from './PanelButton';
 import PanelFooter from './PanelFooter';
+import { readoutInks } from './readoutInks';
 import ValueBody from './ValueBody';
 
 const BODIES = {
@@ -32,15 +33,11 @@ function LivePanel({ panel, width, onPress, onLongPress }) {
   const sizes = panelSizes(width, { fontScale, isTablet });
   const { condition, selectView } = usePanelView(panel);
   const look = lookOf(condition);
-  const { ink, ground } = LOOKS[look];
-  const inks = {
-    number: look === 'normal' ? colors.onSurface : colors[ink],
-    muted: isGreyed(look) ? colors.outOfDate : colors.onSurfaceVariant,
-  };
+  const inks = readoutInks(colors, look);
   const card = {
     width,
     paddingHorizontal: sizes.padding,
-    backgroundColor: colors[ground],
+    backgroundColor: colors[LOOKS[look].ground],
   };
   const Body = BODIES[panel.kind];
 

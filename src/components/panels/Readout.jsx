@@ -11,13 +11,13 @@ export default function Readout(props) {
   const { width, height, unitBelow = 0 } = props;
   return (
     <View style={[styles.box, { width, height: height + unitBelow }]}>
-      <Figures {...props} />
+      <Digits {...props} />
     </View>
   );
 }
 
 // Renders for every changed value, so it holds nothing but plain text.
-function Figures({ selectView, width, height, unitBelow, align, inks }) {
+function Digits({ selectView, width, height, unitBelow, align, inks }) {
   const { text, unit } = useSelector(
     state => selectView(state).shown,
     shallowEqual,

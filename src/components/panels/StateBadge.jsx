@@ -1,5 +1,6 @@
-import { StyleSheet, Text, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { useTextScale } from '../../hooks/useTextScale';
 import { LOOKS } from '../../utils/panelWords';
 import Glyph from '../common/Glyph';
 
@@ -9,7 +10,7 @@ import Glyph from '../common/Glyph';
  */
 export default function StateBadge({ look, color, size = 12, maxScale = 2 }) {
   const { colors } = useTheme();
-  const scale = Math.min(useWindowDimensions().fontScale, maxScale);
+  const scale = useTextScale(maxScale);
   const { word, icon, ink } = LOOKS[look];
   const type = { color: color ?? colors[ink], fontSize: size };
 

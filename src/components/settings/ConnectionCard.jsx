@@ -1,12 +1,12 @@
 import { Divider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
-import { selectInstallation } from '../../store/slices/connection';
+import { useInstallationName } from '../../hooks/useInstallationName';
 import Card from '../common/Card';
 import LinkRow from './LinkRow';
 
 export default function ConnectionCard({ onChangeCredentials, onSwitch }) {
   const email = useSelector(state => state.connection.email);
-  const name = useSelector(state => selectInstallation(state)?.name);
+  const name = useInstallationName();
 
   return (
     <Card title="Connection">

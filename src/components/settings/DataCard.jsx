@@ -6,9 +6,10 @@ import { useDataUsedToday } from '../../hooks/useDataUsedToday';
 import { useSetting } from '../../hooks/useSetting';
 import { formatBytes } from '../../utils/formatBytes';
 import Card from '../common/Card';
+import LabelledChoices from '../common/LabelledChoices';
 import MutedText from '../common/MutedText';
+import NumberText from '../common/NumberText';
 import SwitchRow from '../common/SwitchRow';
-import LabelledChoices from './LabelledChoices';
 
 const INTERVALS = POLL_SECONDS_CHOICES.map(value => ({
   value,
@@ -24,7 +25,7 @@ export default function DataCard() {
     <Card title="Data">
       <LabelledChoices
         label="Refresh interval"
-        description="How often the portal is asked when there is no live feed."
+        help="How often the portal is asked when there is no live feed."
         options={INTERVALS}
         value={pollSeconds}
         onChange={setPollSeconds}
@@ -42,9 +43,7 @@ export default function DataCard() {
           <Text variant="titleMedium">Used today</Text>
           <MutedText>Roughly, by this app</MutedText>
         </View>
-        <Text variant="headlineSmall" style={styles.amount}>
-          {used}
-        </Text>
+        <NumberText variant="headlineSmall">{used}</NumberText>
       </View>
     </Card>
   );
@@ -58,5 +57,4 @@ const styles = StyleSheet.create({
     columnGap: GAP,
   },
   usageWords: { flexGrow: 1, flexShrink: 1 },
-  amount: { fontWeight: '700', fontVariant: ['tabular-nums'] },
 });

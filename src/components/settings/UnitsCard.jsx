@@ -1,7 +1,7 @@
 import { useSetting } from '../../hooks/useSetting';
 import Card from '../common/Card';
+import LabelledChoices from '../common/LabelledChoices';
 import MutedText from '../common/MutedText';
-import LabelledChoices from './LabelledChoices';
 
 const QUANTITIES = [
   { quantity: 'temperature', label: 'Temperature', offered: ['°C', '°F'] },

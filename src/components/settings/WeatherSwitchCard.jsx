@@ -6,7 +6,7 @@ import LocationDeniedNotice from '../weather/LocationDeniedNotice';
 
 export default function WeatherSwitchCard() {
   const { weather } = useServices();
-  const { isOn, change, isDenied, openSettings } = useWeatherSwitch();
+  const { isOn, change, isDenied } = useWeatherSwitch();
   const offer = weather ? 'the weather and how far' : 'how far';
 
   return (
@@ -17,7 +17,7 @@ export default function WeatherSwitchCard() {
         value={isOn}
         onChange={change}
       />
-      {isDenied && <LocationDeniedNotice onOpenSettings={openSettings} />}
+      {isDenied && <LocationDeniedNotice />}
     </Card>
   );
 }

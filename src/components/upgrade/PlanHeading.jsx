@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { GAP } from '../../config/layout';
-import Glyph from '../common/Glyph';
+import IconDisc from '../common/IconDisc';
 import MutedText from '../common/MutedText';
 
 export default function PlanHeading({ icon, title, children }) {
@@ -9,9 +9,13 @@ export default function PlanHeading({ icon, title, children }) {
   return (
     <View style={styles.block}>
       <View style={styles.heading}>
-        <View style={[styles.disc, { backgroundColor: colors.primary }]}>
-          <Glyph name={icon} size={22} color={colors.onPrimary} />
-        </View>
+        <IconDisc
+          name={icon}
+          size={22}
+          color={colors.onPrimary}
+          diameter={40}
+          ground={colors.primary}
+        />
         <Text
           role="heading"
           variant="titleMedium"
@@ -29,12 +33,5 @@ export default function PlanHeading({ icon, title, children }) {
 const styles = StyleSheet.create({
   block: { gap: 8 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: GAP },
-  disc: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 40,
-    height: 40,
-    borderRadius: 20,
-  },
   title: { flex: 1, fontWeight: '700' },
 });

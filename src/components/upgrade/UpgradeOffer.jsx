@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import Card from '../common/Card';
-import Glyph from '../common/Glyph';
+import IconLine from '../common/IconLine';
 import MutedText from '../common/MutedText';
 import Notice from '../common/Notice';
 import Placeholder from '../common/Placeholder';
@@ -18,8 +19,8 @@ const HEIGHT_FOR_BENEFITS = 640;
 /** What the upgrade gives, at the store's `price`. */
 export default function UpgradeOffer({ price, hasFailed, onRetry }) {
   const { colors } = useTheme();
-  const { height, fontScale } = useWindowDimensions();
-  const benefits = height / fontScale >= HEIGHT_FOR_BENEFITS ? BENEFITS : [];
+  const { scaledHeight } = useScreenSize();
+  const benefits = scaledHeight >= HEIGHT_FOR_BENEFITS ? BENEFITS : [];
 
   return (
     <Card>
@@ -44,12 +45,9 @@ export default function UpgradeOffer({ price, hasFailed, onRetry }) {
         </View>
       ) : null}
       {benefits.map(benefit => (
-        <View key={benefit} style={styles.benefit}>
-          <Glyph name="check-circle" color={colors.good} />
-          <Text variant="bodyMedium" style={styles.words}>
-            {benefit}
-          </Text>
-        </View>
+        <IconLine key={benefit} icon="check-circle" ink="good">
+          {benefit}
+        </IconLine>
       ))}
     </Card>
   );
@@ -63,6 +61,4 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   price: { fontWeight: '700' },
-  benefit: { flexDirection: 'row', gap: 10 },
-  words: { flex: 1 },
 });

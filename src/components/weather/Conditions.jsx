@@ -5,6 +5,7 @@ import { formatNumber } from '../../utils/formatValue';
 import { compassPoint } from '../../utils/places/words';
 import { convert } from '../../utils/units';
 import Glyph from '../common/Glyph';
+import NumberText from '../common/NumberText';
 
 const SKIES = {
   clear: { word: 'Clear', icon: 'weather-sunny' },
@@ -41,13 +42,13 @@ export default function Conditions({ report, units, isOld }) {
           size={52}
           color={isOld ? colors.outOfDate : colors.accent}
         />
-        <Text
+        <NumberText
           variant="displayMedium"
           maxFontSizeMultiplier={1.2}
-          style={[styles.temperature, ink]}
+          style={ink}
         >
           {amount(report.temperature, '°C', units.temperature)}
-        </Text>
+        </NumberText>
         <Text variant="titleMedium" style={ink}>
           {word}
         </Text>
@@ -72,7 +73,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: GAP,
   },
-  temperature: { fontWeight: '700', fontVariant: ['tabular-nums'] },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GUTTER },
   detail: { flexShrink: 1 },
 });

@@ -1,14 +1,10 @@
-import Notice from '../common/Notice';
+import PermissionNotice from '../common/PermissionNotice';
 
-export default function LocationDeniedNotice({ onOpenSettings }) {
+export default function LocationDeniedNotice() {
   return (
-    <Notice
-      tone="warning"
-      action="Open system settings"
-      onAction={onOpenSettings}
-    >
+    <PermissionNotice>
       Driftwatt has no permission for this phone’s location, so it cannot show
       where you are or how far away. Everything else works without it.
-    </Notice>
+    </PermissionNotice>
   );
 }

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import { GAP } from '../../config/layout';
 import { bearingTo, metresBetween } from '../../utils/places/geometry';
 import { compassPoint, distanceLabel } from '../../utils/places/words';
 import Glyph from '../common/Glyph';
 import MutedText from '../common/MutedText';
+import NumberText from '../common/NumberText';
 
 const DIAL_SIZE = 72;
 // Any closer, and a bearing shows only the error of the two fixes.
@@ -45,13 +46,13 @@ export default function Separation({ phone, installation, speedUnit }) {
   return (
     <View accessible style={styles.row}>
       <View style={styles.words}>
-        <Text
+        <NumberText
           variant="displaySmall"
           maxFontSizeMultiplier={1.2}
-          style={[styles.distance, { color }]}
+          style={{ color }}
         >
           {distanceLabel(metres, speedUnit)}
-        </Text>
+        </NumberText>
         <MutedText>
           {hasBearing
             ? `${compassPoint(bearing)} of you (${bearing}°)`
@@ -72,7 +73,6 @@ export default function Separation({ phone, installation, speedUnit }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
   words: { flex: 1 },
-  distance: { fontWeight: '700', fontVariant: ['tabular-nums'] },
   dial: {
     alignItems: 'center',
     justifyContent: 'center',

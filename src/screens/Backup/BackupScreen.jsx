@@ -1,6 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
 import PasteCard from '../../components/backup/PasteCard';
 import RestoreReview from '../../components/backup/RestoreReview';
 import ShareCard from '../../components/backup/ShareCard';
@@ -8,19 +7,21 @@ import ActionButton from '../../components/common/ActionButton';
 import Page from '../../components/layout/Page';
 import PageScroll from '../../components/layout/PageScroll';
 import { useBackupForm } from '../../hooks/useBackupForm';
-import { selectInstallation } from '../../store/slices/connection';
+import { useInstallationName } from '../../hooks/useInstallationName';
 
 const BACK_ACTIONS = ['GO_BACK', 'POP'];
 
 export default function BackupScreen({ navigation }) {
-  const name = useSelector(state => selectInstallation(state)?.name);
+  const name = useInstallationName();
   const [backup, setBackup] = useState(null);
   const { control, submit, paste } = useBackupForm(setBackup);
-  const cancel = () => setBackup(null);
+  const leaveReview = () => setBackup(null);
 
   // Back leaves the review first, and only then the screen.
   usePreventRemove(backup !== null, ({ data: { action } }) =>
-    BACK_ACTIONS.includes(action.type) ? cancel() : navigation.dispatch(action),
+    BACK_ACTIONS.includes(action.type)
+      ? leaveReview()
+      : navigation.dispatch(action),
   );
 
   return (
@@ -32,7 +33,7 @@ export default function BackupScreen({ navigation }) {
             onRestored={() => navigation.popTo('Dashboard')}
             onReconnect={() => navigation.navigate('Connect')}
           />
-          <ActionButton mode="text" onPress={cancel}>
+          <ActionButton mode="text" onPress={leaveReview}>
             Cancel
           </ActionButton>
         </PageScroll>

@@ -6,16 +6,16 @@ import Banners from '../../components/dashboard/Banners';
 import DashboardHero from '../../components/dashboard/DashboardHero';
 import EmptyDashboard from '../../components/dashboard/EmptyDashboard';
 import PanelList from '../../components/dashboard/PanelList';
+import { useInstallationName } from '../../hooks/useInstallationName';
 import { usePullToReconnect } from '../../hooks/usePullToReconnect';
 import { useServices } from '../../hooks/useRuntime';
-import { selectInstallation } from '../../store/slices/connection';
 import { editDashboard, selectDashboard } from '../../store/slices/dashboards';
 import { changeSection } from '../../utils/dashboardEdits';
 
 export default function DashboardScreen({ navigation }) {
   const dispatch = useDispatch();
   const { haptics } = useServices();
-  const name = useSelector(state => selectInstallation(state)?.name);
+  const name = useInstallationName();
   const dashboard = useSelector(selectDashboard);
   const { refreshing, onRefresh } = usePullToReconnect();
 

@@ -1,6 +1,4 @@
 import { useDispatch, useSelector } from 'react-redux';
-import ActionButton from '../../components/common/ActionButton';
-import EmptyState from '../../components/common/EmptyState';
 import HistoryCard from '../../components/detail/HistoryCard';
 import LimitsSummary from '../../components/detail/LimitsSummary';
 import UnavailableCard from '../../components/detail/UnavailableCard';
@@ -8,23 +6,24 @@ import ValueCard from '../../components/detail/ValueCard';
 import HeroButton from '../../components/layout/HeroButton';
 import Page from '../../components/layout/Page';
 import PageScroll from '../../components/layout/PageScroll';
+import DeletedPanelPage from '../../components/panels/DeletedPanelPage';
 import { useCardWidth } from '../../hooks/useCardWidth';
+import { useDeviceName } from '../../hooks/useDeviceName';
 import { useServices } from '../../hooks/useRuntime';
-import {
-  selectDeviceNames,
-  selectInfo,
-  selectReading,
-} from '../../store/selectors/readings';
+import { selectInfo, selectReading } from '../../store/selectors/readings';
 import { editDashboard, selectPanel } from '../../store/slices/dashboards';
 import { changePanel } from '../../utils/dashboardEdits';
-import { deviceType } from '../../utils/deviceName';
 
 export default function PanelDetailScreen({ navigation, route }) {
   const panel = useSelector(state => selectPanel(state, route.params.panelId));
   return panel ? (
     <Details key={panel.id} panel={panel} navigation={navigation} />
   ) : (
-    <DeletedPanel onLeave={() => navigation.popTo('Dashboard')} />
+    <DeletedPanelPage
+      title="Panel"
+      icon="delete-outline"
+      message="It is no longer on this installation’s dashboard."
+    />
   );
 }
 
@@ -34,9 +33,7 @@ function Details({ panel, navigation }) {
   const { haptics } = useServices();
   const width = useCardWidth();
   const info = useSelector(state => selectInfo(state, readingId));
-  const deviceName =
-    useSelector(selectDeviceNames)[info.deviceId] ??
-    deviceType(info.service).label;
+  const deviceName = useDeviceName(info);
   const isUnavailable = useSelector(
     state => selectReading(state, readingId).presence === 'unavailable',
   );
@@ -77,22 +74,6 @@ function Details({ panel, navigation }) {
         )}
         <HistoryCard panel={panel} width={width} />
         <LimitsSummary panel={panel} info={info} />
-      </PageScroll>
-    </Page>
-  );
-}
-
-function DeletedPanel({ onLeave }) {
-  return (
-    <Page title="Panel">
-      <PageScroll>
-        <EmptyState
-          icon="delete-outline"
-          title="This panel was deleted"
-          message="It is no longer on this installation’s dashboard."
-        >
-          <ActionButton onPress={onLeave}>Open the dashboard</ActionButton>
-        </EmptyState>
       </PageScroll>
     </Page>
   );

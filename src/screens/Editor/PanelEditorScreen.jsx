@@ -1,7 +1,5 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import ActionButton from '../../components/common/ActionButton';
-import EmptyState from '../../components/common/EmptyState';
 import Notice from '../../components/common/Notice';
 import Question from '../../components/common/Question';
 import EditorPage from '../../components/editor/EditorPage';
@@ -9,13 +7,11 @@ import PanelActions from '../../components/editor/PanelActions';
 import PanelFields from '../../components/editor/PanelFields';
 import ReadingCard from '../../components/editor/ReadingCard';
 import RelinkNotices from '../../components/editor/RelinkNotices';
-import Page from '../../components/layout/Page';
-import PageScroll from '../../components/layout/PageScroll';
+import DeletedPanelPage from '../../components/panels/DeletedPanelPage';
 import UpgradeSheet from '../../components/upgrade/UpgradeSheet';
+import { useDeviceName } from '../../hooks/useDeviceName';
 import { usePanelEditor } from '../../hooks/usePanelEditor';
-import { selectDeviceNames } from '../../store/selectors/readings';
 import { selectPanel } from '../../store/slices/dashboards';
-import { deviceType } from '../../utils/deviceName';
 
 export default function PanelEditorScreen({ navigation, route: { params } }) {
   const stored = useSelector(state => selectPanel(state, params.panelId));
@@ -23,7 +19,11 @@ export default function PanelEditorScreen({ navigation, route: { params } }) {
   const [isMissing] = useState(Boolean(params.panelId) && !stored);
 
   return isMissing ? (
-    <MissingPanel onLeave={() => navigation.popTo('Dashboard')} />
+    <DeletedPanelPage
+      title="Edit panel"
+      icon="gauge-empty"
+      message="You can add its reading again from the dashboard."
+    />
   ) : (
     <Editor navigation={navigation} params={params} />
   );
@@ -32,9 +32,8 @@ export default function PanelEditorScreen({ navigation, route: { params } }) {
 function Editor({ navigation, params }) {
   const editor = usePanelEditor(params);
   const { form, scroll, guard, saving, stored, isCopy } = editor;
-  const { name, deviceId, service } = form.info;
-  const deviceNames = useSelector(selectDeviceNames);
-  const deviceName = deviceNames[deviceId] ?? deviceType(service).label;
+  const { name } = form.info;
+  const deviceName = useDeviceName(form.info);
   const isNew = !params.panelId || isCopy;
   const original = isNew ? null : stored;
   const pickReading = () =>
@@ -92,21 +91,5 @@ function Editor({ navigation, params }) {
         <UpgradeSheet hasWaitingGauge onClose={saving.settle} />
       )}
     </>
-  );
-}
-
-function MissingPanel({ onLeave }) {
-  return (
-    <Page title="Edit panel">
-      <PageScroll>
-        <EmptyState
-          icon="gauge-empty"
-          title="This panel was deleted"
-          message="You can add its reading again from the dashboard."
-        >
-          <ActionButton onPress={onLeave}>Open the dashboard</ActionButton>
-        </EmptyState>
-      </PageScroll>
-    </Page>
   );
 }

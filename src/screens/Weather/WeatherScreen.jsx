@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
 import Choices from '../../components/common/Choices';
 import Notice from '../../components/common/Notice';
 import Page from '../../components/layout/Page';
@@ -9,12 +8,12 @@ import MapCard from '../../components/weather/MapCard';
 import PositionsCard from '../../components/weather/PositionsCard';
 import WeatherCard from '../../components/weather/WeatherCard';
 import { useInstallationFix } from '../../hooks/useInstallationFix';
+import { useInstallationName } from '../../hooks/useInstallationName';
 import { useNow } from '../../hooks/useNow';
 import { usePhoneFix } from '../../hooks/usePhoneFix';
 import { useServices } from '../../hooks/useRuntime';
 import { useSetting } from '../../hooks/useSetting';
 import { useSky } from '../../hooks/useSky';
-import { selectInstallation } from '../../store/slices/connection';
 
 const PLACE_CHOICES = [
   { value: 'installation', label: 'Installation', icon: 'map-marker' },
@@ -23,12 +22,12 @@ const PLACE_CHOICES = [
 
 export default function WeatherScreen() {
   const { MapView } = useServices();
-  const name = useSelector(state => selectInstallation(state)?.name);
+  const name = useInstallationName();
   const [units] = useSetting('units');
   const [chosenId, choose] = useState('installation');
   const now = useNow();
   const installationFix = useInstallationFix(now);
-  const { fix: phoneFix, retry, openSettings } = usePhoneFix(now);
+  const { fix: phoneFix, retry } = usePhoneFix(now);
 
   const installation = {
     id: 'installation',
@@ -43,9 +42,7 @@ export default function WeatherScreen() {
   return (
     <Page title="Weather & Map">
       <PageScroll>
-        {phoneFix.state === 'denied' && (
-          <LocationDeniedNotice onOpenSettings={openSettings} />
-        )}
+        {phoneFix.state === 'denied' && <LocationDeniedNotice />}
         {weather.hasSource && located.length > 1 && (
           <Choices
             label="Weather for"

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { CARD_RADIUS, GAP } from '../../config/layout';
-import Glyph from '../common/Glyph';
-import Tappable from '../common/Tappable';
+import Glyph from './Glyph';
+import Tappable from './Tappable';
 
 /** One option of an `OptionSheet`. */
 export default function OptionRow({ icon, label, ...props }) {

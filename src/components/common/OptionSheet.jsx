@@ -2,8 +2,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Divider, Modal, Portal, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '../../config/layout';
-import ActionButton from '../common/ActionButton';
-import Title from '../common/Title';
+import ActionButton from './ActionButton';
+import Title from './Title';
 
 /** Options at the foot of the screen, under the thumb. Render it while it is open. */
 export default function OptionSheet({ title, onCancel, children }) {
