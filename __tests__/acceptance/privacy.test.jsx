@@ -3,7 +3,7 @@ import { inspect } from 'node:util';
 import { LOGINS } from '../../dev/logins';
 import { VAN } from '../../dev/portal';
 import { MINUTE, SECOND } from '../../src/config/constants';
-import { PLACE_KEY } from '../../src/hooks/usePlaceQuery';
+import { PLACE_KEY } from '../../src/hooks/weather/usePlaceQuery';
 import { STORED_SLICES } from '../../src/store/persistence/layout';
 import { answerSheet, startPanel, switchAlertsOn } from '../../test/editor';
 import { PURCHASE_TOKEN } from '../../test/fakeBilling';

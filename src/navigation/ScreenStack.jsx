@@ -6,7 +6,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 import FreshAlertBar from '../components/alerts/FreshAlertBar';
-import { useAlertTaps } from '../hooks/useAlertTaps';
+import { useAlertTaps } from '../hooks/alerts/useAlertTaps';
 import { SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator();

@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useActiveAlarms, useHasOpenAlarm } from '../../hooks/useActiveAlarms';
+import {
+  useActiveAlarms,
+  useHasOpenAlarm,
+} from '../../hooks/alerts/useActiveAlarms';
 import { useNow } from '../../hooks/useNow';
 import Tappable from '../common/Tappable';
 import AlarmCard from './AlarmCard';

@@ -1,6 +1,6 @@
-import { useActiveAlarms } from '../../hooks/useActiveAlarms';
-import { useAlertCoverage } from '../../hooks/useAlertCoverage';
-import { useAlertPermission } from '../../hooks/useAlertPermission';
+import { useActiveAlarms } from '../../hooks/alerts/useActiveAlarms';
+import { useAlertCoverage } from '../../hooks/alerts/useAlertCoverage';
+import { useAlertPermission } from '../../hooks/alerts/useAlertPermission';
 import Notice from '../common/Notice';
 import PermissionNotice from '../common/PermissionNotice';
 import AlarmCard from './AlarmCard';

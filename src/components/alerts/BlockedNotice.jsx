@@ -1,4 +1,4 @@
-import { useAlertPermission } from '../../hooks/useAlertPermission';
+import { useAlertPermission } from '../../hooks/alerts/useAlertPermission';
 import PermissionNotice from '../common/PermissionNotice';
 
 /** Says so, and leads to system settings, while the phone blocks notifications. */

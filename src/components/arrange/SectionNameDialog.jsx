@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useSectionForm } from '../../hooks/useSectionForm';
+import { useSectionForm } from '../../hooks/arrange/useSectionForm';
 import { MAX_NAME_LENGTH } from '../../utils/panelSchema';
 import ActionButton from '../common/ActionButton';
 import FormField from '../common/FormField';

@@ -1,7 +1,7 @@
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-import { useDragSorting } from '../../hooks/useDragSorting';
-import { usePagePadding } from '../../hooks/usePagePadding';
+import { useDragSorting } from '../../hooks/arrange/useDragSorting';
+import { usePagePadding } from '../../hooks/layout/usePagePadding';
 import SectionRow from './SectionRow';
 
 /** The sections, sorted by drag. `panelsOf` maps each one's id to its panels. */

@@ -2,7 +2,7 @@ import { useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { GAP } from '../../config/layout';
-import { usePagePadding } from '../../hooks/usePagePadding';
+import { usePagePadding } from '../../hooks/layout/usePagePadding';
 import { layOutBlocks, tileTop } from '../../utils/tileBlocks';
 import BlockHeading, { headingHeightAt } from './BlockHeading';
 import { tileSizeAt } from './PanelTile';

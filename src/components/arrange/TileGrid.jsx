@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import Sortable from 'react-native-sortables';
-import { useDragSorting } from '../../hooks/useDragSorting';
+import { useDragSorting } from '../../hooks/arrange/useDragSorting';
 import PanelTile from './PanelTile';
 
 /** One block's tiles, sorted by drag. */

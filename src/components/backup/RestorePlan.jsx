@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { useRestorePlan } from '../../hooks/useRestorePlan';
+import { useRestorePlan } from '../../hooks/backup/useRestorePlan';
 import { describePlan } from '../../utils/backup/describePlan';
 import ActionButton from '../common/ActionButton';
 import Notice from '../common/Notice';

@@ -1,5 +1,5 @@
 import { Text } from 'react-native-paper';
-import { useShareBackup } from '../../hooks/useShareBackup';
+import { useShareBackup } from '../../hooks/backup/useShareBackup';
 import { describeSize } from '../../utils/backup/describePlan';
 import ActionButton from '../common/ActionButton';
 import Card from '../common/Card';

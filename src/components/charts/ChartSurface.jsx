@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useChartTouch } from '../../hooks/useChartTouch';
+import { useChartTouch } from '../../hooks/charts/useChartTouch';
 
 /** Holds a chart's layers: one picture to a screen reader, and `onTouch(x)` to a finger. */
 export default function ChartSurface({ label, onTouch, children }) {

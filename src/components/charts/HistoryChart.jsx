@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { GAP } from '../../config/layout';
-import { useHistory } from '../../hooks/useHistory';
+import { useHistory } from '../../hooks/charts/useHistory';
 import { chartSummary } from '../../utils/chart/words';
 import { formatAge } from '../../utils/formatTime';
 import Glyph from '../common/Glyph';

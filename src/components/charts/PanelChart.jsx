@@ -1,8 +1,8 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PERIODS } from '../../config/periods';
-import { useHistory } from '../../hooks/useHistory';
-import { useTextScale } from '../../hooks/useTextScale';
+import { useHistory } from '../../hooks/charts/useHistory';
+import { useTextScale } from '../../hooks/layout/useTextScale';
 import { chartLayout, LABEL_HEIGHT } from '../../utils/chart/layout';
 import { spreadLabel } from '../../utils/chart/words';
 import { formatAge } from '../../utils/formatTime';

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { useTextScale } from '../../hooks/useTextScale';
+import { useTextScale } from '../../hooks/layout/useTextScale';
 import { chartLayout } from '../../utils/chart/layout';
 import { nearestPoint } from '../../utils/chart/series';
 import AxisLabels from './AxisLabels';

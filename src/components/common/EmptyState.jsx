@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { GAP } from '../../config/layout';
-import { useScreenSize } from '../../hooks/useScreenSize';
+import { useScreenSize } from '../../hooks/layout/useScreenSize';
 import IconDisc from './IconDisc';
 import MutedText from './MutedText';
 import Title from './Title';

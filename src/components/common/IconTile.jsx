@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { CARD_RADIUS } from '../../config/layout';
-import { useScreenSize } from '../../hooks/useScreenSize';
+import { useScreenSize } from '../../hooks/layout/useScreenSize';
 import Glyph from './Glyph';
 
 const NARROWEST_SCREEN = 220;

@@ -1,7 +1,7 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { GAP, GUTTER } from '../../config/layout';
-import { useHeroInset } from '../../hooks/useHeroInset';
+import { useHeroInset } from '../../hooks/layout/useHeroInset';
 import Hero from '../layout/Hero';
 import Favourites from './Favourites';
 import LastUpdate from './LastUpdate';

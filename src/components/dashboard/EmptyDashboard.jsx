@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../config/layout';
-import { useSuggestDashboard } from '../../hooks/useSuggestDashboard';
+import { useSuggestDashboard } from '../../hooks/dashboard/useSuggestDashboard';
 import ActionButton from '../common/ActionButton';
 import EmptyState from '../common/EmptyState';
 import MutedText from '../common/MutedText';

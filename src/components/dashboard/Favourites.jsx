@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { useTextScale } from '../../hooks/useTextScale';
+import { useTextScale } from '../../hooks/layout/useTextScale';
 import FavouriteCard, { MAX_TEXT_SCALE } from './FavouriteCard';
 
 const GAP = 8;

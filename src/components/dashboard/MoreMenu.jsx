@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Menu, useTheme } from 'react-native-paper';
+import { Menu } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { CARD_RADIUS } from '../../config/layout';
-import { useUnreadAlerts } from '../../hooks/useUnreadAlerts';
+import { useUnreadAlerts } from '../../hooks/alerts/useUnreadAlerts';
 import HeroButton from '../layout/HeroButton';
 import LayoutDialog from './LayoutDialog';
-
-const MOST_ON_BADGE = 99;
+import UnreadCount from './UnreadCount';
 
 /** The Dashboard's overflow menu. `onOpen` gets the name of a route. */
 export default function MoreMenu({ onOpen }) {
@@ -96,25 +95,11 @@ function Item(props) {
   );
 }
 
-function UnreadCount({ count, style }) {
-  const { colors } = useTheme();
-  const inks = { backgroundColor: colors.criticalOnHero, color: colors.hero };
-  return count > 0 ? (
-    <View aria-hidden style={[styles.count, style]}>
-      <Badge allowFontScaling={false} style={[styles.badge, inks]}>
-        {count > MOST_ON_BADGE ? `${MOST_ON_BADGE}+` : count}
-      </Badge>
-    </View>
-  ) : null;
-}
-
 const styles = StyleSheet.create({
   // Paper waits for its anchor to have a size.
   anchor: { height: 1 },
   menu: { borderRadius: CARD_RADIUS },
   item: { alignItems: 'center' },
-  count: { position: 'absolute', pointerEvents: 'none' },
   onButton: { top: 2, right: 0 },
   onItem: { top: 14, right: 10 },
-  badge: { fontSize: 11, lineHeight: 20, fontWeight: '700' },
 });

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GAP } from '../../config/layout';
-import { usePagePadding } from '../../hooks/usePagePadding';
+import { usePagePadding } from '../../hooks/layout/usePagePadding';
 import { dashboardRows } from '../../utils/dashboardRows';
 import MutedText from '../common/MutedText';
 import VirtualList from '../common/VirtualList';

@@ -5,11 +5,10 @@ import { useSelector } from 'react-redux';
 import { TOUCH_TARGET } from '../../config/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { selectStatus } from '../../store/selectors/status';
-import { selectIsRejected } from '../../store/slices/connection';
-import { STATUSES, explainStatus } from '../../utils/statusWords';
+import { STATUSES } from '../../utils/statusWords';
 import Glyph from '../common/Glyph';
-import Question from '../common/Question';
 import Tappable from '../common/Tappable';
+import StatusExplanation from './StatusExplanation';
 
 /** The state of the connection. A tap explains it. */
 export default function StatusPill() {
@@ -44,31 +43,9 @@ export default function StatusPill() {
         </View>
       </Tappable>
       {isExplaining && (
-        <Explanation title={word} onClose={() => setExplaining(false)} />
+        <StatusExplanation title={word} onClose={() => setExplaining(false)} />
       )}
     </>
-  );
-}
-
-function Explanation({ title, onClose }) {
-  const message = useSelector(state =>
-    explainStatus({
-      status: selectStatus(state),
-      isOnline: state.session.isOnline,
-      isRejected: selectIsRejected(state),
-      pollProblem: state.live.pollProblem,
-      pollSeconds: state.settings.pollSeconds,
-      dataSaver: state.settings.dataSaver,
-    }),
-  );
-  return (
-    <Question
-      title={title}
-      message={message}
-      answers={[]}
-      cancelLabel="Close"
-      onCancel={onClose}
-    />
   );
 }
 

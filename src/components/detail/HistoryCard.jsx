@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { PERIODS } from '../../config/periods';
-import { useLoggedReading } from '../../hooks/useHistory';
-import { useScreenSize } from '../../hooks/useScreenSize';
+import { useLoggedReading } from '../../hooks/charts/useLoggedReading';
+import { useScreenSize } from '../../hooks/layout/useScreenSize';
 import HistoryChart from '../charts/HistoryChart';
 import Card from '../common/Card';
 import Choices from '../common/Choices';

@@ -1,9 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { GAP } from '../../config/layout';
+import { useScreenSize } from '../../hooks/layout/useScreenSize';
+import { usePanelView } from '../../hooks/panels/usePanelView';
 import { useNow } from '../../hooks/useNow';
-import { usePanelView } from '../../hooks/usePanelView';
-import { useScreenSize } from '../../hooks/useScreenSize';
 import { updateWords } from '../../utils/panelDetails';
 import { badgeOf, LOOKS, lookOf } from '../../utils/panelWords';
 import Card from '../common/Card';

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { usePagePadding } from '../../hooks/usePagePadding';
+import { usePagePadding } from '../../hooks/layout/usePagePadding';
 import FilterChip from './FilterChip';
 
 export default function ReadingFilters({ types, filters, onChange }) {

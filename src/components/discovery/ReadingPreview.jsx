@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { PERIODS } from '../../config/periods';
-import { useCardWidth } from '../../hooks/useCardWidth';
+import { useCardWidth } from '../../hooks/layout/useCardWidth';
 import HistoryChart from '../charts/HistoryChart';
 
 /** The last 24 hours of a reading that has no panel yet. */

@@ -1,4 +1,4 @@
-import { useAlertPermission } from '../../hooks/useAlertPermission';
+import { useAlertPermission } from '../../hooks/alerts/useAlertPermission';
 import { formatDuration } from '../../utils/formatValue';
 import { canAlert } from '../../utils/panelOptions';
 import AlertLimitsNote from '../alerts/AlertLimitsNote';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../config/layout';
-import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
-import { useScreenSize } from '../../hooks/useScreenSize';
+import { useIsKeyboardOpen } from '../../hooks/layout/useIsKeyboardOpen';
+import { useScreenSize } from '../../hooks/layout/useScreenSize';
 import ActionButton from '../common/ActionButton';
 import FootBar from '../layout/FootBar';
 import Page from '../layout/Page';

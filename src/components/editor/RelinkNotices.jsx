@@ -1,4 +1,4 @@
-import { useRenumbering } from '../../hooks/useRenumbering';
+import { useRenumbering } from '../../hooks/editor/useRenumbering';
 import Notice from '../common/Notice';
 import LostReadingCard from './LostReadingCard';
 import RenumberOffer from './RenumberOffer';

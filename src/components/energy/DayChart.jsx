@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { useCardWidth } from '../../hooks/useCardWidth';
-import { useTextScale } from '../../hooks/useTextScale';
+import { useCardWidth } from '../../hooks/layout/useCardWidth';
+import { useTextScale } from '../../hooks/layout/useTextScale';
 import { barLayout, dayAt } from '../../utils/energy/barLayout';
 import AxisLabels from '../charts/AxisLabels';
 import ChartSurface from '../charts/ChartSurface';

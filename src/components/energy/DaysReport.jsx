@@ -1,4 +1,4 @@
-import { useEnergyDays } from '../../hooks/useEnergyHistory';
+import { useEnergyDays } from '../../hooks/energy/useEnergyHistory';
 import { SIDES, totalOf } from '../../utils/energy/days';
 import { coverageNote, energyLabel } from '../../utils/energy/dayWords';
 import Card from '../common/Card';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useSolarForecast } from '../../hooks/useEnergyHistory';
+import { useSolarForecast } from '../../hooks/energy/useEnergyHistory';
 import { forecastAhead } from '../../utils/energy/forecast';
 import Card from '../common/Card';
 import MutedText from '../common/MutedText';

@@ -1,5 +1,5 @@
-import { useChargeNow } from '../../hooks/useEnergyFlow';
-import { useNights } from '../../hooks/useEnergyHistory';
+import { useChargeNow } from '../../hooks/energy/useEnergyFlow';
+import { useNights } from '../../hooks/energy/useEnergyHistory';
 import { chargeLabel, chargeNote } from '../../utils/energy/flowWords';
 import { unaidedDrops } from '../../utils/energy/nights';
 import { dropWords } from '../../utils/energy/nightWords';

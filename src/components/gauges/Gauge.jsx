@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTheme } from 'react-native-paper';
 import { useDerivedValue } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
-import { useGaugeFill } from '../../hooks/useGaugeFill';
+import { useGaugeFill } from '../../hooks/panels/useGaugeFill';
 import { gaugeBands, zeroMark } from '../../utils/gaugeScale';
 import {
   BAND_THICKNESS,

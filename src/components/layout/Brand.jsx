@@ -1,7 +1,7 @@
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import logo from '../../../assets/logo.png';
-import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
+import { useIsKeyboardOpen } from '../../hooks/layout/useIsKeyboardOpen';
 import Hero from './Hero';
 import HeroButton from './HeroButton';
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
-import { usePagePadding } from '../../hooks/usePagePadding';
+import { useIsKeyboardOpen } from '../../hooks/layout/useIsKeyboardOpen';
+import { usePagePadding } from '../../hooks/layout/usePagePadding';
 import ActionButton from '../common/ActionButton';
 
 const PADDING = 10;

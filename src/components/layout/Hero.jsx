@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useHeroInset } from '../../hooks/useHeroInset';
+import { useHeroInset } from '../../hooks/layout/useHeroInset';
 
 /** The navy block at the top of every screen. */
 export default function Hero({ children }) {

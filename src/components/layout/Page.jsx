@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { GUTTER } from '../../config/layout';
-import { useScreenSize } from '../../hooks/useScreenSize';
+import { useScreenSize } from '../../hooks/layout/useScreenSize';
 import Hero from './Hero';
 import HeroButton from './HeroButton';
 

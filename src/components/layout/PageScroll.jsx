@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { GAP } from '../../config/layout';
-import { usePagePadding } from '../../hooks/usePagePadding';
+import { usePagePadding } from '../../hooks/layout/usePagePadding';
 
 /** A page's scrolling body, with a gap between its children. */
 export default function PageScroll({ maxWidth, ...props }) {

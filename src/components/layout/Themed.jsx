@@ -1,6 +1,6 @@
 import { StatusBar } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { useChosenTheme } from '../../hooks/useChosenTheme';
+import { useChosenTheme } from '../../hooks/layout/useChosenTheme';
 import Glyph from '../common/Glyph';
 
 const PAPER_SETTINGS = { icon: props => <Glyph {...props} /> };

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { useTextScale } from '../../hooks/useTextScale';
+import { useTextScale } from '../../hooks/layout/useTextScale';
 import { LOOKS } from '../../utils/panelWords';
 import Glyph from '../common/Glyph';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
-import { useClearLocalData } from '../../hooks/useClearLocalData';
+import { useClearLocalData } from '../../hooks/settings/useClearLocalData';
 import ActionButton from '../common/ActionButton';
 import Notice from '../common/Notice';
 import Question from '../common/Question';

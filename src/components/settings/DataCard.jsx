@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
 import { POLL_SECONDS_CHOICES } from '../../config/constants';
 import { GAP } from '../../config/layout';
-import { useDataUsedToday } from '../../hooks/useDataUsedToday';
+import { useDataUsedToday } from '../../hooks/settings/useDataUsedToday';
 import { useSetting } from '../../hooks/useSetting';
 import { formatBytes } from '../../utils/formatBytes';
 import Card from '../common/Card';

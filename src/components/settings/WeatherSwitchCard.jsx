@@ -1,5 +1,5 @@
 import { useServices } from '../../hooks/useRuntime';
-import { useWeatherSwitch } from '../../hooks/useWeatherSwitch';
+import { useWeatherSwitch } from '../../hooks/weather/useWeatherSwitch';
 import Card from '../common/Card';
 import SwitchRow from '../common/SwitchRow';
 import LocationDeniedNotice from '../weather/LocationDeniedNotice';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { usePurchase } from '../../hooks/usePurchase';
+import { usePurchase } from '../../hooks/upgrade/usePurchase';
 import { FREE_GAUGES_PER_DEVICE } from '../../utils/gaugeLimit';
 import ActionButton from '../common/ActionButton';
 import Card from '../common/Card';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
-import { useScreenSize } from '../../hooks/useScreenSize';
+import { useScreenSize } from '../../hooks/layout/useScreenSize';
 import Card from '../common/Card';
 import IconLine from '../common/IconLine';
 import MutedText from '../common/MutedText';

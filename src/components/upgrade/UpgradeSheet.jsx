@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePurchase, useUpgradePrice } from '../../hooks/usePurchase';
+import { usePurchase } from '../../hooks/upgrade/usePurchase';
+import { useUpgradePrice } from '../../hooks/upgrade/useUpgradePrice';
 import { FREE_GAUGES_PER_DEVICE } from '../../utils/gaugeLimit';
 import ActionButton from '../common/ActionButton';
 import BottomSheet from './BottomSheet';

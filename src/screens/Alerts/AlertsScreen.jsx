@@ -8,9 +8,9 @@ import MutedText from '../../components/common/MutedText';
 import VirtualList from '../../components/common/VirtualList';
 import Page from '../../components/layout/Page';
 import { GAP, GUTTER } from '../../config/layout';
-import { useAlertLog } from '../../hooks/useAlertLog';
+import { useAlertLog } from '../../hooks/alerts/useAlertLog';
+import { usePagePadding } from '../../hooks/layout/usePagePadding';
 import { useNow } from '../../hooks/useNow';
-import { usePagePadding } from '../../hooks/usePagePadding';
 import { dayTitle } from '../../utils/alerts/log';
 
 const FILTERS = [

@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
-import UndoBar from '../../components/arrange/UndoBar';
 import MoveSheet from '../../components/arrange/MoveSheet';
 import TileBoard from '../../components/arrange/TileBoard';
+import UndoBar from '../../components/arrange/UndoBar';
 import Page from '../../components/layout/Page';
-import { useArranging } from '../../hooks/useArranging';
+import { useArranging } from '../../hooks/arrange/useArranging';
 import { movePanel, placePanel } from '../../utils/dashboardEdits';
 
 /** The dashboard's edit mode. Every move is saved as it is made. */

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import UndoBar from '../../components/arrange/UndoBar';
 import DeleteSectionQuestion from '../../components/arrange/DeleteSectionQuestion';
 import SectionNameDialog from '../../components/arrange/SectionNameDialog';
 import SortableSections from '../../components/arrange/SortableSections';
+import UndoBar from '../../components/arrange/UndoBar';
 import EmptyState from '../../components/common/EmptyState';
 import Page from '../../components/layout/Page';
 import PageScroll from '../../components/layout/PageScroll';
-import { useArranging } from '../../hooks/useArranging';
+import { useArranging } from '../../hooks/arrange/useArranging';
 import { panelsBySection } from '../../utils/arrangement';
 import {
   deleteSection,

@@ -6,7 +6,7 @@ import ShareCard from '../../components/backup/ShareCard';
 import ActionButton from '../../components/common/ActionButton';
 import Page from '../../components/layout/Page';
 import PageScroll from '../../components/layout/PageScroll';
-import { useBackupForm } from '../../hooks/useBackupForm';
+import { useBackupForm } from '../../hooks/backup/useBackupForm';
 import { useInstallationName } from '../../hooks/useInstallationName';
 
 const BACK_ACTIONS = ['GO_BACK', 'POP'];

@@ -10,8 +10,8 @@ import TokenSteps from '../../components/connect/TokenSteps';
 import Brand from '../../components/layout/Brand';
 import PageScroll from '../../components/layout/PageScroll';
 import { TOKEN_PAGE_URL } from '../../config/constants';
+import { useSignIn } from '../../hooks/connect/useSignIn';
 import { useServices } from '../../hooks/useRuntime';
-import { useSignIn } from '../../hooks/useSignIn';
 import { selectIsRejected } from '../../store/slices/connection';
 
 const FORM_WIDTH = 480;

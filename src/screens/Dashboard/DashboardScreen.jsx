@@ -1,23 +1,23 @@
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import AddPanelButton from '../../components/dashboard/AddPanelButton';
 import Banners from '../../components/dashboard/Banners';
 import DashboardHero from '../../components/dashboard/DashboardHero';
 import EmptyDashboard from '../../components/dashboard/EmptyDashboard';
 import PanelList from '../../components/dashboard/PanelList';
+import { usePullToReconnect } from '../../hooks/dashboard/usePullToReconnect';
+import { useSectionFold } from '../../hooks/dashboard/useSectionFold';
 import { useInstallationName } from '../../hooks/useInstallationName';
-import { usePullToReconnect } from '../../hooks/usePullToReconnect';
 import { useServices } from '../../hooks/useRuntime';
-import { editDashboard, selectDashboard } from '../../store/slices/dashboards';
-import { changeSection } from '../../utils/dashboardEdits';
+import { selectDashboard } from '../../store/slices/dashboards';
 
 export default function DashboardScreen({ navigation }) {
-  const dispatch = useDispatch();
   const { haptics } = useServices();
   const name = useInstallationName();
   const dashboard = useSelector(selectDashboard);
   const { refreshing, onRefresh } = usePullToReconnect();
+  const toggleSection = useSectionFold();
 
   const discover = () => navigation.navigate('Discovery');
 
@@ -32,14 +32,6 @@ export default function DashboardScreen({ navigation }) {
       navigation.navigate('Arrange', { panelId: panel.id });
     },
     [haptics, navigation],
-  );
-
-  const toggleSection = useCallback(
-    ({ id, collapsed }) =>
-      dispatch(
-        editDashboard(old => changeSection(old, id, { collapsed: !collapsed })),
-      ),
-    [dispatch],
   );
 
   return (

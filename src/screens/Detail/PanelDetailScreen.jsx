@@ -1,4 +1,4 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import HistoryCard from '../../components/detail/HistoryCard';
 import LimitsSummary from '../../components/detail/LimitsSummary';
 import UnavailableCard from '../../components/detail/UnavailableCard';
@@ -7,12 +7,11 @@ import HeroButton from '../../components/layout/HeroButton';
 import Page from '../../components/layout/Page';
 import PageScroll from '../../components/layout/PageScroll';
 import DeletedPanelPage from '../../components/panels/DeletedPanelPage';
-import { useCardWidth } from '../../hooks/useCardWidth';
+import { useCardWidth } from '../../hooks/layout/useCardWidth';
+import { useFavouriteToggle } from '../../hooks/panels/useFavouriteToggle';
 import { useDeviceName } from '../../hooks/useDeviceName';
-import { useServices } from '../../hooks/useRuntime';
 import { selectInfo, selectReading } from '../../store/selectors/readings';
-import { editDashboard, selectPanel } from '../../store/slices/dashboards';
-import { changePanel } from '../../utils/dashboardEdits';
+import { selectPanel } from '../../store/slices/dashboards';
 
 export default function PanelDetailScreen({ navigation, route }) {
   const panel = useSelector(state => selectPanel(state, route.params.panelId));
@@ -29,8 +28,7 @@ export default function PanelDetailScreen({ navigation, route }) {
 
 function Details({ panel, navigation }) {
   const { id: panelId, readingId, favourite } = panel;
-  const dispatch = useDispatch();
-  const { haptics } = useServices();
+  const toggleFavourite = useFavouriteToggle(panel);
   const width = useCardWidth();
   const info = useSelector(state => selectInfo(state, readingId));
   const deviceName = useDeviceName(info);
@@ -39,15 +37,6 @@ function Details({ panel, navigation }) {
   );
 
   const edit = () => navigation.navigate('PanelEditor', { panelId });
-
-  function toggleFavourite() {
-    haptics.tap();
-    dispatch(
-      editDashboard(dashboard =>
-        changePanel(dashboard, panelId, { favourite: !favourite }),
-      ),
-    );
-  }
 
   return (
     <Page

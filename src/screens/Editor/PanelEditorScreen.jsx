@@ -9,8 +9,8 @@ import ReadingCard from '../../components/editor/ReadingCard';
 import RelinkNotices from '../../components/editor/RelinkNotices';
 import DeletedPanelPage from '../../components/panels/DeletedPanelPage';
 import UpgradeSheet from '../../components/upgrade/UpgradeSheet';
+import { usePanelEditor } from '../../hooks/editor/usePanelEditor';
 import { useDeviceName } from '../../hooks/useDeviceName';
-import { usePanelEditor } from '../../hooks/usePanelEditor';
 import { selectPanel } from '../../store/slices/dashboards';
 
 export default function PanelEditorScreen({ navigation, route: { params } }) {

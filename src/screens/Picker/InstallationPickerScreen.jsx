@@ -9,9 +9,9 @@ import VirtualList from '../../components/common/VirtualList';
 import InstallationRow from '../../components/connect/InstallationRow';
 import Page from '../../components/layout/Page';
 import { GAP } from '../../config/layout';
-import { useInstallations } from '../../hooks/useInstallations';
+import { useInstallations } from '../../hooks/connect/useInstallations';
+import { usePagePadding } from '../../hooks/layout/usePagePadding';
 import { useNow } from '../../hooks/useNow';
-import { usePagePadding } from '../../hooks/usePagePadding';
 import { matcherFor, searchable } from '../../utils/search';
 
 export default function InstallationPickerScreen({ navigation }) {

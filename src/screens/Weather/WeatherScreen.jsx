@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import Choices from '../../components/common/Choices';
 import Notice from '../../components/common/Notice';
 import Page from '../../components/layout/Page';
@@ -7,13 +6,11 @@ import LocationDeniedNotice from '../../components/weather/LocationDeniedNotice'
 import MapCard from '../../components/weather/MapCard';
 import PositionsCard from '../../components/weather/PositionsCard';
 import WeatherCard from '../../components/weather/WeatherCard';
-import { useInstallationFix } from '../../hooks/useInstallationFix';
-import { useInstallationName } from '../../hooks/useInstallationName';
 import { useNow } from '../../hooks/useNow';
-import { usePhoneFix } from '../../hooks/usePhoneFix';
 import { useServices } from '../../hooks/useRuntime';
 import { useSetting } from '../../hooks/useSetting';
-import { useSky } from '../../hooks/useSky';
+import { usePlaces } from '../../hooks/weather/usePlaces';
+import { useSky } from '../../hooks/weather/useSky';
 
 const PLACE_CHOICES = [
   { value: 'installation', label: 'Installation', icon: 'map-marker' },
@@ -22,21 +19,10 @@ const PLACE_CHOICES = [
 
 export default function WeatherScreen() {
   const { MapView } = useServices();
-  const name = useInstallationName();
   const [units] = useSetting('units');
-  const [chosenId, choose] = useState('installation');
   const now = useNow();
-  const installationFix = useInstallationFix(now);
-  const { fix: phoneFix, retry } = usePhoneFix(now);
-
-  const installation = {
-    id: 'installation',
-    title: name,
-    fix: installationFix,
-  };
-  const phone = { id: 'phone', title: 'This phone', fix: phoneFix };
-  const located = [installation, phone].filter(({ fix }) => fix.position);
-  const place = located.find(({ id }) => id === chosenId) ?? located[0];
+  const { installation, phone, located, place, choose, locatePhone } =
+    usePlaces(now);
   const { weather, radar } = useSky(place, now);
 
   return (
@@ -69,7 +55,7 @@ export default function WeatherScreen() {
           phone={phone}
           speedUnit={units.speed}
           now={now}
-          onLocate={retry}
+          onLocate={locatePhone}
         />
       </PageScroll>
     </Page>

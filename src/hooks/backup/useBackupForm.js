@@ -1,0 +1,46 @@
+import { useForm } from 'react-hook-form';
+import { readBackup } from '../../utils/backup/readBackup';
+import { useServices } from '../useRuntime';
+
+/** A text field takes seconds to lay out much more than this. */
+const MAX_SHOWN_LENGTH = 20_000;
+
+const NO_CLIPBOARD =
+  'The clipboard could not be read. Hold your finger in the field and choose Paste.';
+
+/** The form that takes a backup's text. `onRead(backup)` comes once it is valid. */
+export function useBackupForm(onRead) {
+  const { clipboard, haptics } = useServices();
+  const { control, handleSubmit, setError, setValue } = useForm({
+    defaultValues: { text: '' },
+  });
+
+  function refuse(message) {
+    setError('text', { message });
+    haptics.warn();
+  }
+
+  function read({ text }) {
+    try {
+      onRead(readBackup(text));
+    } catch (error) {
+      refuse(error.message);
+    }
+  }
+
+  async function readClipboard() {
+    try {
+      const text = await clipboard.read();
+      setValue('text', text.length <= MAX_SHOWN_LENGTH ? text : '');
+      read({ text });
+    } catch {
+      refuse(NO_CLIPBOARD);
+    }
+  }
+
+  return {
+    control,
+    submit: handleSubmit(read),
+    paste: handleSubmit(readClipboard),
+  };
+}
