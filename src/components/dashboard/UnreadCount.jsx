@@ -17,7 +17,6 @@ export default function UnreadCount({ count, style }) {
 }
 
 const styles = StyleSheet.create({
-  // Paper waits for its anchor to have a size.
   count: { position: 'absolute', pointerEvents: 'none' },
   badge: { fontSize: 11, lineHeight: 20, fontWeight: '700' },
 });

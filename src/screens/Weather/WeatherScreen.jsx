@@ -28,7 +28,7 @@ export default function WeatherScreen() {
   return (
     <Page title="Weather & Map">
       <PageScroll>
-        {phoneFix.state === 'denied' && <LocationDeniedNotice />}
+        {phone.fix.state === 'denied' && <LocationDeniedNotice />}
         {weather.hasSource && located.length > 1 && (
           <Choices
             label="Weather for"
