@@ -8,8 +8,7 @@ const DEVICE_IDS = ['battery/1', 'tank/2'];
 
 const ignore = () => {};
 
-/** An open feed whose gateway says only what `send` is given. */
-function openFeed() {
+function connectingFeed() {
   jest.useFakeTimers();
   const connect = jest.fn(() => ({
     subscribe: ignore,
@@ -21,6 +20,12 @@ function openFeed() {
     { onBatch: ignore },
   );
   const [, socket] = connect.mock.lastCall;
+  return { feed, socket };
+}
+
+/** An open feed whose gateway says only what `send` is given. */
+function openFeed() {
+  const { feed, socket } = connectingFeed();
   socket.onOpen();
   const send = (...ids) =>
     ids.forEach(id => socket.onMessage({ id, value: 1 }));
@@ -38,26 +43,32 @@ test('a link that stalls halfway does not pass for old firmware that has finishe
   expect((await scan).isComplete).toBe(false);
 });
 
-test('the tail of an earlier full publish does not pass for the whole', async () => {
-  const { feed, send } = openFeed();
-  const scan = feed.scan(DEVICE_IDS);
+test.each([
+  ['a rescan', DEVICE_IDS],
+  ['a first scan', []],
+])(
+  '%s does not take the tail of an earlier full publish for the whole',
+  async (_, deviceIds) => {
+    const { feed, send } = openFeed();
 
-  send(LEVEL, END);
-  await jest.advanceTimersByTimeAsync(SECOND);
-  send(CHARGE, LEVEL, END);
-  await jest.advanceTimersByTimeAsync(SECOND);
+    const scan = feed.scan(deviceIds);
 
-  expect((await scan).values.has(CHARGE)).toBe(true);
-});
+    send(LEVEL, END);
+    await jest.advanceTimersByTimeAsync(SECOND);
+    send(CHARGE, LEVEL, END);
+    await jest.advanceTimersByTimeAsync(SECOND);
 
-test('a first scan outlasts the full publish that connecting asked for', async () => {
-  const { feed, send } = openFeed();
-  const scan = feed.scan([]);
+    expect((await scan).values.has(CHARGE)).toBe(true);
+  },
+);
 
-  send(LEVEL, END);
-  await jest.advanceTimersByTimeAsync(SECOND);
-  send(CHARGE, LEVEL, END);
-  await jest.advanceTimersByTimeAsync(SECOND);
+test('a scan that waits for the socket ends when another takes its place', async () => {
+  const { feed } = connectingFeed();
+  const onEnd = jest.fn();
+  feed.scan(DEVICE_IDS).then(onEnd);
 
-  expect((await scan).values.has(CHARGE)).toBe(true);
+  feed.scan(DEVICE_IDS);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(onEnd).toHaveBeenCalledWith(null);
 });

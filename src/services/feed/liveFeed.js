@@ -75,8 +75,7 @@ export function startLiveFeed({ broker, login, dataSaver }, listener) {
   function forgetConnection() {
     clearTimeout(firstMessageTimer);
     gateway?.close();
-    runningScan?.abandon();
-    endScan(null);
+    abandonScan();
     gateway = null;
     connection = null;
   }
@@ -92,6 +91,11 @@ export function startLiveFeed({ broker, login, dataSaver }, listener) {
     }
   }
 
+  function abandonScan() {
+    runningScan?.abandon();
+    endScan(null);
+  }
+
   function endScan(result) {
     wantedScan?.resolve(result);
     wantedScan = null;
@@ -103,7 +107,7 @@ export function startLiveFeed({ broker, login, dataSaver }, listener) {
     if (!connection) {
       return null;
     }
-    runningScan?.abandon();
+    abandonScan();
     return new Promise(resolve => {
       wantedScan = { deviceIds, resolve };
       startWantedScan();
