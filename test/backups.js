@@ -57,8 +57,8 @@ export const MANGLINGS = {
   'smart quotes around it': text => `“${text}”`,
   'markdown eating its marks': text => text.replace(/[*_~`]/g, ''),
   'a code fence around it': text => `\`\`\`\n${text}\n\`\`\``,
-  'a greeting and a signature': text => `Hi Sam,\n${text}\n-- \nJo, berth 12`,
+  'a greeting and a signature': text => `Hello,\n${text}\n-- \nBerth 12`,
   'a byte order mark': text => `\uFEFF${text}`,
   'lower case': text => text.toLowerCase(),
-  'a second copy quoted below': text => `${text}\nJo wrote:\n${text}`,
+  'a second copy quoted below': text => `${text}\nYou wrote:\n${text}`,
 };

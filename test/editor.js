@@ -4,7 +4,7 @@ import { tap, type } from './openApp';
 import { pass } from './phone';
 
 /** In Discovery, taps `button` on the row of a device's reading. */
-export async function pickReading(device, reading, button) {
+async function pickReading(device, reading, button) {
   await pass(5000);
   await type('Search readings', `${device} ${reading}`);
   const row = screen.getByLabelText(new RegExp(`: ${device}, ${reading}$`));

@@ -16,10 +16,15 @@ describe('a token that is rejected later', () => {
     return phone;
   }
 
-  test('is marked, and the dashboard is kept', async () => {
+  test('is marked', async () => {
     const phone = await startRejectedPhone();
 
     expect(phone.state().connection.status).toBe('rejected');
+  });
+
+  test('leaves the dashboard as it was', async () => {
+    const phone = await startRejectedPhone();
+
     expect(selectPanels(phone.state())).toHaveLength(1);
   });
 

@@ -38,7 +38,7 @@ function startSlowCheck(phone) {
 }
 
 describe('the background check', () => {
-  test('polls once and notifies, ignoring the hold time', async () => {
+  test('notifies without waiting out the hold time', async () => {
     const phone = await startAsleep({
       panels: [{ ...CHARGE, holdSeconds: 300 }],
     });
@@ -46,6 +46,13 @@ describe('the background check', () => {
     await happen(phone.services.background.run);
 
     expect(notified(phone)).toEqual([expect.stringContaining('28 %')]);
+  });
+
+  test('makes three requests', async () => {
+    const phone = await startAsleep();
+
+    await happen(phone.services.background.run);
+
     expect(phone.portal.requests).toHaveLength(3);
   });
 
@@ -100,7 +107,7 @@ describe('the background check', () => {
     });
   });
 
-  test('leaves no timer, and no value marked current', async () => {
+  test('leaves no value marked current', async () => {
     const phone = await startAsleep();
 
     await giveWindow(phone);
@@ -109,6 +116,13 @@ describe('the background check', () => {
       value: 28,
       presence: 'outOfDate',
     });
+  });
+
+  test('leaves no timer', async () => {
+    const phone = await startAsleep();
+
+    await giveWindow(phone);
+
     expect(jest.getTimerCount()).toBe(0);
   });
 

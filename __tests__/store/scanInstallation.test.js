@@ -142,7 +142,7 @@ describe('absence', () => {
     expect(catalogOf(phone).devices['tank/20']).toBeUndefined();
   });
 
-  test('a renumbered device is listed anew, and its old panel is Unavailable after a restart', async () => {
+  test('a renumbered device is listed under its new number', async () => {
     const phone = await startPhone({
       scanned: true,
       panels: [aPanel({ readingId: LEVEL })],
@@ -153,6 +153,18 @@ describe('absence', () => {
     await phone.restart();
 
     expect(sourcesOf(phone, 'tank/30/Level')).toContain('broker');
+  });
+
+  test('the panel of a renumbered device is Unavailable after a restart', async () => {
+    const phone = await startPhone({
+      scanned: true,
+      panels: [aPanel({ readingId: LEVEL })],
+    });
+    await happen(() => phone.portal.renumberDevice(VAN.siteId, 'tank/20', 30));
+
+    await phone.scan();
+    await phone.restart();
+
     expect(phone.reading(LEVEL).presence).toBe('unavailable');
   });
 

@@ -1,6 +1,7 @@
+import { EMPTY_CATALOG, mergeScan } from '../../src/utils/catalog';
 import { describeReading } from '../../src/utils/describeReading';
 import { panelOptions } from '../../src/utils/panelOptions';
-import { findRenumbering, relinkPanel } from '../../src/utils/relink';
+import { findRenumbering, onDevice, relinkPanel } from '../../src/utils/relink';
 import { suggestPanel } from '../../src/utils/suggestPanel';
 import { aPanel } from '../../test/panels';
 
@@ -137,5 +138,32 @@ describe('findRenumbering', () => {
     const others = [aPanel({ readingId: 'tank/2/Level' })];
 
     expect(find({ 2: FRESH }, { others })).toBeNull();
+  });
+});
+
+test('a panel follows its inverter to a new number, with its thresholds', () => {
+  const panel = aPanel({ readingId: 'vebus/239/Dc/0/Voltage', warnLow: 23 });
+  const scanOf = id => ({
+    found: [{ id, source: 'broker' }],
+    completed: ['broker'],
+    facts: [],
+    at: 1,
+  });
+  const before = mergeScan(EMPTY_CATALOG, scanOf(panel.readingId), []);
+  const catalog = mergeScan(before, scanOf('vebus/238/Dc/0/Voltage'), [
+    panel.readingId,
+  ]);
+
+  const { deviceId } = findRenumbering({
+    panel,
+    chosenId: panel.readingId,
+    panels: [panel],
+    lostPanels: [panel],
+    catalog,
+  });
+
+  expect(onDevice(panel, deviceId)).toMatchObject({
+    readingId: 'vebus/238/Dc/0/Voltage',
+    warnLow: 23,
   });
 });

@@ -140,10 +140,14 @@ describe('a tank', () => {
     ).toMatchObject({ warnLow: null, critLow: null });
   });
 
-  test('goes by its fluid, and waits out sloshing', () => {
-    expect(
-      suggest('tank/1/Level', {}, { 'tank/1': { kind: 1 } }),
-    ).toMatchObject({ label: 'Fresh water', holdSeconds: 30 });
+  test('goes by its fluid', () => {
+    const panel = suggest('tank/1/Level', {}, { 'tank/1': { kind: 1 } });
+
+    expect(panel.label).toBe('Fresh water');
+  });
+
+  test('waits out sloshing', () => {
+    expect(suggest('tank/1/Level', {}).holdSeconds).toBe(30);
   });
 });
 

@@ -7,18 +7,10 @@ import {
   thresholdErrors,
   worstLevel,
 } from '../../src/utils/thresholds';
+import { aPanel } from '../../test/panels';
 
 const charge = describeReading('battery/1/Soc');
-const blank = {
-  unit: '%',
-  min: 0,
-  max: 100,
-  critLow: null,
-  warnLow: null,
-  warnHigh: null,
-  critHigh: null,
-  alertStates: [],
-};
+const blank = aPanel();
 const panel = {
   ...blank,
   critLow: 10,

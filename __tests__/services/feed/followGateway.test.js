@@ -25,6 +25,18 @@ function follow() {
   return { connection, gateway, onHeard };
 }
 
+test('the gateway is woken only once the subscription stands', () => {
+  jest.useFakeTimers();
+  const connection = { subscribe: jest.fn(), requestEverything: jest.fn() };
+
+  followGateway(connection, { readingIds: [LEVEL] }, {});
+  expect(connection.requestEverything).not.toHaveBeenCalled();
+
+  const [, onSubscribed] = connection.subscribe.mock.lastCall;
+  onSubscribed();
+  expect(connection.requestEverything).toHaveBeenCalledTimes(1);
+});
+
 test('a retained alarm is read, to learn whether it still holds', () => {
   const { connection, gateway } = follow();
   const id = 'battery/1/Alarms/LowVoltage';

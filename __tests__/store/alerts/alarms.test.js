@@ -109,7 +109,7 @@ describe('the portal’s alarm log', () => {
     expect(notified(phone)).toEqual([]);
   });
 
-  test('notifies once of a new alarm, and logs its end', async () => {
+  test('notifies once of a new alarm', async () => {
     const phone = await startWithLogRead(DATA_SAVER);
 
     const id = raise(phone, NO_SHORE);
@@ -120,6 +120,16 @@ describe('the portal’s alarm log', () => {
     expect(notified(phone)).toEqual([
       'Camper van: AC input: Lost | Critical · System',
     ]);
+  });
+
+  test('logs the start and the end of a new alarm', async () => {
+    const phone = await startWithLogRead(DATA_SAVER);
+
+    const id = raise(phone, NO_SHORE);
+    await pass(12 * MINUTE);
+    clear(phone, id);
+    await pass(2 * MINUTE);
+
     expect(loggedStates(phone)).toEqual(['critical', 'cleared']);
   });
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { VAN } from '../../../dev/portal';
 import { DAY, HOUR, MINUTE, SECOND } from '../../../src/config/constants';
 import {
   selectLogEntries,
@@ -167,6 +168,15 @@ test.each([null, 'fault'])(
   },
 );
 
+test('the empty payload of a tank that vanishes raises no low alert', async () => {
+  const phone = await startPhone({ panels: [WATER] });
+
+  await happen(() => phone.portal.sendRaw(VAN.siteId, WATER.readingId, ''));
+
+  expect(phone.reading(WATER.readingId).presence).toBe('unavailable');
+  expect(loggedStates(phone)).toEqual([]);
+});
+
 test('a cached value raises nothing', async () => {
   const phone = await startPhone({
     panels: [{ ...CHARGE, alertEnabled: false }],
@@ -243,7 +253,7 @@ test('a low level that outlasts its hold time notifies', async () => {
   expect(selectUnreadIds(phone.state())).toHaveLength(1);
 });
 
-test('leaving the app in a hold time sends nothing and leaves no timer', async () => {
+test('leaving the app in a hold time sends nothing', async () => {
   const phone = await startPhone({ panels: [{ ...WATER, holdSeconds: 30 }] });
   await setValue(phone, WATER.readingId, 15);
 
@@ -251,6 +261,15 @@ test('leaving the app in a hold time sends nothing and leaves no timer', async (
   phone.portal.stop();
 
   expect(notified(phone)).toEqual([]);
+});
+
+test('leaving the app in a hold time leaves no timer', async () => {
+  const phone = await startPhone({ panels: [{ ...WATER, holdSeconds: 30 }] });
+  await setValue(phone, WATER.readingId, 15);
+
+  await setAppOpen(phone, false);
+  phone.portal.stop();
+
   expect(jest.getTimerCount()).toBe(0);
 });
 
@@ -307,7 +326,7 @@ describe('editing a panel', () => {
     expect(loggedStates(phone)).toEqual(['warning']);
   });
 
-  test('deleting it forgets its state and keeps its log', async () => {
+  test('deleting it forgets its state', async () => {
     const phone = await startPhone({ panels: [CHARGE] });
     await setCharge(phone, 28);
 
@@ -316,6 +335,16 @@ describe('editing a panel', () => {
     );
 
     expect(selectTracks(phone.state())).toEqual({});
+  });
+
+  test('deleting it keeps its log', async () => {
+    const phone = await startPhone({ panels: [CHARGE] });
+    await setCharge(phone, 28);
+
+    await phone.dispatch(
+      editDashboard(dashboard => deletePanel(dashboard, CHARGE.id)),
+    );
+
     expect(selectLogEntries(phone.state())).toMatchObject([
       { title: 'House charge', value: '28 %' },
     ]);

@@ -2,6 +2,7 @@ import { VAN } from '../../../dev/portal';
 import { DAY, HOUR, MINUTE, SECOND } from '../../../src/config/constants';
 import { editDashboard } from '../../../src/store/slices/dashboards';
 import { deletePanel } from '../../../src/utils/dashboardEdits';
+import { isListed } from '../../../src/utils/readingId';
 import { aPanel } from '../../../test/panels';
 import { happen, pass, START_TIME, startPhone } from '../../../test/phone';
 
@@ -49,9 +50,12 @@ test('a deleted panel’s reading is no longer subscribed', async () => {
   expect(phone.portal.subscriptions()).not.toContain(`N/${portalId}/${WATER}`);
 });
 
-describe('what is published in five minutes', () => {
+describe('what twenty panels publish in five minutes', () => {
   async function publishedByOpenDashboard() {
-    const phone = await startPhone({ panels });
+    const readingIds = Object.keys(VAN.readings).filter(isListed).slice(0, 20);
+    const phone = await startPhone({
+      panels: readingIds.map(readingId => aPanel({ readingId })),
+    });
     await phone.restart(({ portal }) => portal.clearRecords());
     await pass(5 * MINUTE);
     return phone.portal;
@@ -105,7 +109,9 @@ test.each([10 * SECOND, 2 * MINUTE])(
   'a tank that fell during a gap of %d ms is right once the gateway is back',
   async gap => {
     const { portal, reading } = await startPhone({ panels });
+    portal.setValue(siteId, WATER, 60);
     await pass(5 * SECOND);
+
     portal.silenceGateway(siteId);
     portal.setValue(siteId, WATER, 20);
     await pass(gap);
@@ -118,13 +124,15 @@ test.each([10 * SECOND, 2 * MINUTE])(
 );
 
 test('a value that does not change for an hour stays current', async () => {
-  const phone = await startPhone({ panels });
+  const readingId = 'tank/21/Level';
+  const phone = await startPhone({ panels: [aPanel({ readingId })] });
+  phone.portal.setValue(siteId, readingId, 80);
 
   await pass(HOUR);
 
   expect(phone.status()).toBe('live');
-  expect(phone.reading(WATER)).toMatchObject({
-    value: 68,
+  expect(phone.reading(readingId)).toMatchObject({
+    value: 80,
     presence: 'current',
   });
 });
