@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { fetchDeviceSummaries } from '../../src/api/deviceSummaries';
 import { PortalError } from '../../src/api/PortalError';
 import { answering } from '../../test/replies';
@@ -58,4 +59,18 @@ test('a widget that is gone costs only its own device', async () => {
   const records = await fetchDeviceSummaries(get, installation, devices);
 
   expect(records).toMatchObject([{ id: 'battery/1/Soc' }]);
+});
+
+test('a widget of nonsense gives no records', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.jsonValue(), async data => {
+      const get = answering({ records: { data } });
+
+      const records = await fetchDeviceSummaries(get, installation, [
+        { id: 'battery/1' },
+      ]);
+
+      expect(records).toEqual([]);
+    }),
+  );
 });

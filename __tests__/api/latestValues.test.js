@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { fetchLatestValues } from '../../src/api/latestValues';
 import { PortalError } from '../../src/api/PortalError';
 import { answering } from '../../test/replies';
@@ -61,4 +62,19 @@ test('the summary of another site is not used', async () => {
   await expect(fetchLatestValues(get, installation)).rejects.toMatchObject({
     kind: 'refused',
   });
+});
+
+test('nonsense in a summary’s instances does not hide the next entry', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.jsonValue(), async instances => {
+      const extended = [{ ...tank(1), instances }, tank(2)];
+      const get = answering(new PortalError('refused'), {
+        records: [{ idSite: 5, extended }],
+      });
+
+      const { records } = await fetchLatestValues(get, installation);
+
+      expect(records.at(-1)).toMatchObject({ id: 'tank/2/Level', value: 50 });
+    }),
+  );
 });

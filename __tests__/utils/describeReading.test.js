@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describeReading } from '../../src/utils/describeReading';
 
 test('a known reading has a name, a base unit and a rank', () => {
@@ -85,4 +86,16 @@ describe('an unknown reading', () => {
       'Voltage (/Voltage)',
     );
   });
+});
+
+test('any reading has a name', () => {
+  fc.assert(
+    fc.property(
+      fc.stringMatching(/^(battery|gadget)\/1(\/[\w.:-]+)+$/),
+      fc.string(),
+      (id, description) => {
+        expect(describeReading(id, { description }).name).toMatch(/\S/);
+      },
+    ),
+  );
 });

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describeAlarm, isAlarmReading } from '../../src/utils/deviceAlarms';
 
 test.each([
@@ -43,3 +44,14 @@ test.each([0, null, undefined, 'Alarm', NaN, -1])(
     expect(describeAlarm('battery/1/Alarms/LowVoltage', value)).toBeNull();
   },
 );
+
+test('any error code is critical, and is told by its number', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 300 }), code => {
+      expect(describeAlarm('solarcharger/1/ErrorCode', code)).toEqual({
+        level: 'critical',
+        text: expect.stringContaining(String(code)),
+      });
+    }),
+  );
+});

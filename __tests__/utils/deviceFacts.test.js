@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { deviceFacts } from '../../src/utils/deviceFacts';
 
 test.each([
@@ -19,4 +20,16 @@ test.each([
   ['tank/2/Type', 1],
 ])('%s of %j says nothing of its device', (id, value) => {
   expect(deviceFacts([{ id, value }])).toEqual([]);
+});
+
+test('whatever is sent as a name, a device gets only text', () => {
+  fc.assert(
+    fc.property(fc.jsonValue(), value => {
+      const facts = deviceFacts([{ id: 'tank/1/CustomName', value }]);
+
+      expect(facts.filter(fact => typeof fact.customName !== 'string')).toEqual(
+        [],
+      );
+    }),
+  );
 });

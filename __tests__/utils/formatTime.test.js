@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { DAY, HOUR, MINUTE, SECOND } from '../../src/config/constants';
 import { formatAge, formatValueAge } from '../../src/utils/formatTime';
 
@@ -14,4 +15,15 @@ test.each([
 
 test('a value that is not live is never from "just now"', () => {
   expect(formatValueAge(0, SECOND)).toBe('<1 min ago');
+});
+
+test('an age is cut to a whole number of its unit', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 5 * 24 * 60 }), minutes => {
+      const [count, unit] = formatAge(0, minutes * MINUTE).split(' ');
+
+      const size = { min: MINUTE, h: HOUR, days: DAY }[unit];
+      expect(Number(count)).toBe(Math.floor((minutes * MINUTE) / size));
+    }),
+  );
 });

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { listedValue } from '../../src/utils/listedValue';
 
 const info = { id: 'tank/20/Level' };
@@ -37,4 +38,18 @@ test.each([
 
 test('a device that has gone since the scan has no value', () => {
   expect(listedValue(reading('unavailable'), SCAN).value).toBeNull();
+});
+
+test('no scan makes a value current', () => {
+  fc.assert(
+    fc.property(
+      fc.constantFrom('outOfDate', 'waiting', 'unavailable'),
+      fc.option(fc.nat(400)),
+      (presence, at) => {
+        expect(listedValue(reading(presence, 55, at), SCAN).isCurrent).toBe(
+          false,
+        );
+      },
+    ),
+  );
 });

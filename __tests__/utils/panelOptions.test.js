@@ -1,5 +1,8 @@
+import fc from 'fast-check';
 import { describeReading } from '../../src/utils/describeReading';
-import { panelOptions } from '../../src/utils/panelOptions';
+import { canAlert, panelOptions } from '../../src/utils/panelOptions';
+import { panelLevel, THRESHOLD_FIELDS } from '../../src/utils/thresholds';
+import { aPanel } from '../../test/panels';
 
 test('a number that the portal does not log cannot be a chart', () => {
   const { kinds } = panelOptions(describeReading('battery/1/Soc'));
@@ -30,4 +33,26 @@ test('codes that share a word are one choice', () => {
     { word: 'Off', codes: [0] },
     { word: 'Blinking', codes: [2, 3] },
   ]);
+});
+
+test('a panel that is said to have nothing to alert on stays normal', () => {
+  fc.assert(
+    fc.property(
+      fc.subarray(THRESHOLD_FIELDS, { maxLength: 1 }),
+      fc.integer(),
+      (fields, value) => {
+        const panel = aPanel(
+          Object.fromEntries(fields.map(field => [field, 0])),
+        );
+
+        const level = panelLevel(
+          panel,
+          describeReading(panel.readingId),
+          value,
+        );
+
+        expect(canAlert(panel) || level === 'normal').toBe(true);
+      },
+    ),
+  );
 });

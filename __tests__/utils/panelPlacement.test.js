@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import { exceedsGaugeLimit } from '../../src/utils/gaugeLimit';
 import {
   saveFields,
   saveFieldsForFree,
@@ -39,4 +41,17 @@ test('only the gauges that have no room become free value panels', () => {
     'gaugeArc',
     'value',
   ]);
+});
+
+test('saving for free never passes the gauge limit', () => {
+  fc.assert(
+    fc.property(
+      fc.array(fc.constantFrom('first', 'second', 'third', 'fourth')),
+      ids => {
+        const { panels } = ids.map(aGauge).reduce(saveFieldsForFree, DASHBOARD);
+
+        expect(exceedsGaugeLimit([], panels, false)).toBe(false);
+      },
+    ),
+  );
 });

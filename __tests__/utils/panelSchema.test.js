@@ -1,12 +1,8 @@
+import fc from 'fast-check';
 import { array } from 'yup';
 import { panelSchema } from '../../src/utils/panelSchema';
+import { anyPanel } from '../../test/dashboards';
 import { aPanel } from '../../test/panels';
-
-test('a valid panel passes unchanged', () => {
-  const panel = aPanel({ critLow: 10, warnLow: 30 });
-
-  expect(panelSchema.validateSync(panel)).toEqual(panel);
-});
 
 test('a label is put on one line, without stray spaces', () => {
   const panel = aPanel({ label: ' House\r\n bank ' });
@@ -40,6 +36,14 @@ test('limits out of order are reported under their field, also inside a list', (
   ).toThrow(
     expect.objectContaining({
       inner: [expect.objectContaining({ path: '[0].warnHigh' })],
+    }),
+  );
+});
+
+test('any panel that the editor can make passes unchanged', () => {
+  fc.assert(
+    fc.property(anyPanel(['tank/1/Level']), panel => {
+      expect(panelSchema.validateSync(panel)).toEqual(panel);
     }),
   );
 });

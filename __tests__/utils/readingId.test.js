@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {
   isListed,
   isLocation,
@@ -59,4 +60,28 @@ test.each([
   ['battery/256/Soc', false],
 ])('whether %s is location is %s', (id, expected) => {
   expect(isLocation(id)).toBe(expected);
+});
+
+test('any id is its device followed by its path', () => {
+  fc.assert(
+    fc.property(fc.stringMatching(/^\w+(\/[\w.-]+){2,}$/), id => {
+      const { service, instance, path } = splitReadingId(id);
+
+      expect(`${service}/${instance}${path}`).toBe(id);
+    }),
+  );
+});
+
+test('an id with a wildcard anywhere is not listed', () => {
+  const id = 'battery/256/Dc/0/Voltage';
+
+  fc.assert(
+    fc.property(
+      fc.nat(id.length),
+      fc.constantFrom('+', '#'),
+      (at, wildcard) => {
+        expect(isListed(id.slice(0, at) + wildcard + id.slice(at))).toBe(false);
+      },
+    ),
+  );
 });

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { knownAttribute } from '../../src/api/knownAttributes';
 import { EMPTY_CATALOG, mergeScan } from '../../src/utils/catalog';
 import { nameDevices } from '../../src/utils/deviceName';
@@ -126,4 +127,18 @@ test('each type of device is offered once', () => {
   expect(
     deviceTypesIn(indexOf(CATALOG)).map(({ typeName }) => typeName),
   ).toEqual(['Battery', 'Tank', 'System']);
+});
+
+test('another search word only narrows the list', () => {
+  const word = fc.constantFrom('house', 'soc', 'tank', 'level', '29', 'extra');
+
+  fc.assert(
+    fc.property(word, word, (first, second) => {
+      const narrowed = listed({ query: `${first} ${second}` });
+
+      expect(listed({ query: first })).toEqual(
+        expect.arrayContaining(narrowed),
+      );
+    }),
+  );
 });

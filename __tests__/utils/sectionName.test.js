@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { sectionFormSchema } from '../../src/utils/sectionName';
 
 const schema = sectionFormSchema([{ name: 'Küche' }]);
@@ -18,4 +19,20 @@ test.each([
   ['Ku\u0308che', 'Another section has this name'],
 ])('the name %p is refused with its cause', (name, message) => {
   expect(() => validate(name)).toThrow(message);
+});
+
+test('a name is taken in any case and with any spaces around it', () => {
+  fc.assert(
+    fc.property(
+      fc.stringMatching(/^[a-zäé]{1,30}$/),
+      fc.constantFrom('', ' ', '\r\n'),
+      (name, space) => {
+        const typed = { name: space + name.toUpperCase() + space };
+
+        expect(() => sectionFormSchema([{ name }]).validateSync(typed)).toThrow(
+          'Another section has this name',
+        );
+      },
+    ),
+  );
 });

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { layOutBlocks, tileTop } from '../../src/utils/tileBlocks';
 import { aDashboard } from '../../test/dashboards';
 
@@ -14,7 +15,7 @@ test('each block starts where the one before it ends', () => {
   expect(blocks.map(({ top }) => top)).toEqual([0, 210, 220]);
 });
 
-test('a long section is cut into blocks that hold all its panels', () => {
+test('a long section is cut into blocks of 40', () => {
   const dashboard = aDashboard({
     All: Array.from({ length: 90 }, (_, index) => `Panel ${index}`),
   });
@@ -22,9 +23,22 @@ test('a long section is cut into blocks that hold all its panels', () => {
   const blocks = layOutBlocks(dashboard, SIZES);
 
   expect(blocks.map(({ start }) => start)).toEqual([0, 40, 80]);
-  expect(blocks.flatMap(({ panels }) => panels)).toEqual(dashboard.panels);
 });
 
 test('a tile is found in its row', () => {
   expect(tileTop(layOutBlocks(DASHBOARD, SIZES), 'F', SIZES)).toBe(330);
+});
+
+test('the blocks of a section of any length hold each panel once', () => {
+  fc.assert(
+    fc.property(fc.nat(130), length => {
+      const dashboard = aDashboard({
+        All: Array.from({ length }, (_, index) => `Panel ${index}`),
+      });
+
+      const blocks = layOutBlocks(dashboard, SIZES);
+
+      expect(blocks.flatMap(({ panels }) => panels)).toEqual(dashboard.panels);
+    }),
+  );
 });

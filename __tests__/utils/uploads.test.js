@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { HOUR, MINUTE } from '../../src/config/constants';
 import { isRecentUpload, withDeviceTimes } from '../../src/utils/uploads';
 
@@ -24,4 +25,16 @@ test('a device whose records have no time has no time', () => {
   const [record] = withDeviceTimes([{ id: 'gps/0/Altitude', at: null }]);
 
   expect(record.deviceAt).toBeNull();
+});
+
+test('whatever the logging interval, an upload of over an hour ago is not recent', () => {
+  fc.assert(
+    fc.property(
+      fc.option(fc.nat(24 * HOUR)),
+      fc.nat(HOUR),
+      (interval, more) => {
+        expect(isRecentUpload(0, interval, HOUR + 1 + more)).toBe(false);
+      },
+    ),
+  );
 });

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {
   decodeRecord,
   encodeRecord,
@@ -19,4 +20,16 @@ test.each([
   const text = JSON.stringify({ format, data: [] });
 
   expect(decodeRecord(text, 'dashboards', steps)).toEqual(taken);
+});
+
+test('a record that is cut short anywhere is refused, not half read', () => {
+  fc.assert(
+    fc.property(fc.array(fc.jsonValue()), fc.nat(), (data, cut) => {
+      const text = encodeRecord(data);
+
+      expect(() =>
+        decodeRecord(text.slice(0, cut % text.length), 'dashboards'),
+      ).toThrow();
+    }),
+  );
 });

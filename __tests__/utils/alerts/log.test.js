@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import {
   dayTitle,
@@ -60,4 +61,18 @@ test.each([
   ['2026-03-03T08:00', /2026/],
 ])('the day of %s has its title', (time, title) => {
   expect(dayTitle(timeOf(time), timeOf('2027-03-03T00:30'))).toMatch(title);
+});
+
+test('events that are reported in any order are logged newest first', () => {
+  fc.assert(
+    fc.property(fc.array(fc.nat(100)), times => {
+      const log = withEntries(
+        [],
+        times.map(at => ({ at })),
+        100,
+      );
+
+      expect(timesOf(log)).toEqual([...times].sort((a, b) => b - a));
+    }),
+  );
 });

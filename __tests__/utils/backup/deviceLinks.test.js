@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {
   changeLink,
   matchDevices,
@@ -132,4 +133,19 @@ describe('changing a link', () => {
   test('to nothing removes it', () => {
     expect(after({ deviceId: 'a', targetId: null })).toStrictEqual({ b: 'y' });
   });
+});
+
+test('no choices link two devices to the same one', () => {
+  const choice = fc.record({
+    deviceId: fc.constantFrom('a', 'b', 'c'),
+    targetId: fc.constantFrom('x', 'y', null),
+  });
+
+  fc.assert(
+    fc.property(fc.array(choice), choices => {
+      const targets = [...choices.reduce(changeLink, new Map()).values()];
+
+      expect(targets).toEqual([...new Set(targets)]);
+    }),
+  );
 });

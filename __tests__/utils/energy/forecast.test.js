@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { DAY, HOUR } from '../../../src/config/constants';
 import { forecastAhead } from '../../../src/utils/energy/forecast';
 
@@ -23,4 +24,17 @@ test('after midnight, yesterday’s tomorrow is today', () => {
 
 test('a day without a forecast is left out, not shown as no sun', () => {
   expect(forecastAhead([{ ...sunnyDay(0), hours: [] }], HOUR)).toEqual([]);
+});
+
+test('the rest of today never grows as the day goes on', () => {
+  fc.assert(
+    fc.property(fc.nat(95), fc.nat(95), (a, b) => {
+      const leftAt = quarter =>
+        forecastAhead(TWO_DAYS, (quarter * HOUR) / 4)[0].kWh;
+
+      expect(leftAt(Math.max(a, b))).toBeLessThanOrEqual(
+        leftAt(Math.min(a, b)),
+      );
+    }),
+  );
 });

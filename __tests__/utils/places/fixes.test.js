@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { DAY, MINUTE } from '../../../src/config/constants';
 import { installationFix, phoneFix } from '../../../src/utils/places/fixes';
 
@@ -54,4 +55,16 @@ test('the phone’s position goes out of date after ten minutes', () => {
 
   expect(phoneFix(answer, NOW + 10 * MINUTE).isCurrent).toBe(true);
   expect(phoneFix(answer, NOW + 11 * MINUTE).isCurrent).toBe(false);
+});
+
+test('a position with a coordinate that is out of date is never current', () => {
+  fc.assert(
+    fc.property(
+      fc.constantFrom(live, polled, old, undated),
+      fc.nat(DAY),
+      (other, age) => {
+        expect(fixOf(old(50, age), other(5, age)).isCurrent).toBe(false);
+      },
+    ),
+  );
 });
