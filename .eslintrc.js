@@ -36,6 +36,7 @@ module.exports = {
     curly: 'error',
     'import/named': 'error',
     'import/no-cycle': ['error', { ignoreExternal: true }],
+    'import/no-extraneous-dependencies': 'error',
     'import/no-restricted-paths': [
       'error',
       { zones: [...layerZones, releaseZone] },

@@ -43,8 +43,11 @@ function refuseDevModules(sourceMap) {
 }
 
 function compile(source, bytecode) {
-  const compilers = path.join(ROOT, 'node_modules/hermes-compiler/hermesc');
-  const hermesc = path.join(compilers, HERMESC[process.platform]);
+  // React Native's own compiler, since bytecode must match its engine.
+  const compiler = require.resolve('hermes-compiler/package.json', {
+    paths: [path.join(ROOT, 'node_modules/react-native')],
+  });
+  const hermesc = path.join(compiler, '../hermesc', HERMESC[process.platform]);
   const flags = ['-O', '-w', '-emit-binary', '-output-source-map'];
   run(hermesc, [...flags, '-out', bytecode, source]);
 }

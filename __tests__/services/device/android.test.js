@@ -19,13 +19,13 @@ jest.mock('react-native/Libraries/Utilities/Platform', () => ({
 
 const RESOURCES = path.join(__dirname, '../../../android/app/src/main/res');
 
-async function show({ title = 'Van', body = 'House is low' } = {}) {
+async function displayed({ title = 'Van', body = 'House is low' } = {}) {
   await createNotifications().show({ id: 'panel-1', title, body, data: {} });
   return native.NotifeeApiModule.displayNotification.mock.lastCall[0];
 }
 
 test('names that look like HTML stay text in a notification', async () => {
-  const shown = await show({
+  const shown = await displayed({
     title: '<b>Salt</b> & Light',
     body: 'House <12 V\nsince noon',
   });
@@ -36,7 +36,7 @@ test('names that look like HTML stay text in a notification', async () => {
 });
 
 test('a notification goes to a channel that may interrupt', async () => {
-  const { android } = await show();
+  const { android } = await displayed();
 
   expect(native.NotifeeApiModule.createChannel).toHaveBeenCalledWith(
     expect.objectContaining({ id: android.channelId, importance: 4 }),
@@ -44,13 +44,13 @@ test('a notification goes to a channel that may interrupt', async () => {
 });
 
 test('tapping a notification launches the app', async () => {
-  const { android } = await show();
+  const { android } = await displayed();
 
   expect(android.pressAction.launchActivity).toBe('default');
 });
 
 test("a notification's icon is one that the project holds", async () => {
-  const { android } = await show();
+  const { android } = await displayed();
 
   const icon = path.join(RESOURCES, 'drawable', `${android.smallIcon}.xml`);
   expect(existsSync(icon)).toBe(true);
