@@ -10,6 +10,7 @@ import { aSite, backUp } from '../../../test/backups';
 import { aDashboard, outlineOf } from '../../../test/dashboards';
 import { openApp, tap, type } from '../../../test/openApp';
 import { happen, pass } from '../../../test/phone';
+import { visit } from '../../../test/settings';
 
 const SCAN_TIME = 20_000;
 const OLD = aDashboard({ Old: ['Old panel'] });
@@ -28,8 +29,7 @@ const VAN_BACKUP = backUp(TANKS, VAN_SITE);
 async function openBackup({ dashboard = OLD, site = VAN, ...options } = {}) {
   const phone = await openApp({ login: LOGINS.several, site, ...options });
   await phone.dispatch(editDashboard(() => dashboard));
-  await tap('More options');
-  await tap(screen.getByText('Settings'));
+  await visit('Settings');
   await tap(screen.getByText('Backup'));
   return phone;
 }
@@ -154,6 +154,15 @@ test('a share sheet that fails to open says so', async () => {
   await tap('Share backup');
 
   expect(screen.getByText(/share sheet did not open/)).toBeOnTheScreen();
+});
+
+test('Paste says so when the clipboard cannot be read', async () => {
+  const clipboard = { read: () => Promise.reject(new Error('denied')) };
+  await openBackup({ services: { clipboard } });
+
+  await tap('Paste');
+
+  expect(screen.getByText(/clipboard could not be read/)).toBeOnTheScreen();
 });
 
 test('the review warns of limits that make a panel critical here', async () => {

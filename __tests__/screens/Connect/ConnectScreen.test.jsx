@@ -78,6 +78,15 @@ test('Paste takes the token from the clipboard', async () => {
   expect(screen.getByText('No panels yet')).toBeOnTheScreen();
 });
 
+test('Paste says so when the clipboard cannot be read', async () => {
+  const clipboard = { read: () => Promise.reject(new Error('denied')) };
+  await openApp({ login: null, services: { clipboard } });
+
+  await tap('Paste');
+
+  expect(screen.getByText(/clipboard could not be read/)).toBeOnTheScreen();
+});
+
 test('the guide to making a token has six steps', async () => {
   await openConnect();
 

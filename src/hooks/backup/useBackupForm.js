@@ -1,16 +1,14 @@
 import { useForm } from 'react-hook-form';
 import { readBackup } from '../../utils/backup/readBackup';
+import { usePaste } from '../usePaste';
 import { useServices } from '../useRuntime';
 
 /** A text field takes seconds to lay out much more than this. */
 const MAX_SHOWN_LENGTH = 20_000;
 
-const NO_CLIPBOARD =
-  'The clipboard could not be read. Hold your finger in the field and choose Paste.';
-
 /** The form that takes a backup's text. `onRead(backup)` comes once it is valid. */
 export function useBackupForm(onRead) {
-  const { clipboard, haptics } = useServices();
+  const { haptics } = useServices();
   const { control, handleSubmit, setError, setValue } = useForm({
     defaultValues: { text: '' },
   });
@@ -28,19 +26,14 @@ export function useBackupForm(onRead) {
     }
   }
 
-  async function readClipboard() {
-    try {
-      const text = await clipboard.read();
-      setValue('text', text.length <= MAX_SHOWN_LENGTH ? text : '');
-      read({ text });
-    } catch {
-      refuse(NO_CLIPBOARD);
-    }
-  }
+  const paste = usePaste(text => {
+    setValue('text', text.length <= MAX_SHOWN_LENGTH ? text : '');
+    read({ text });
+  }, refuse);
 
   return {
     control,
     submit: handleSubmit(read),
-    paste: handleSubmit(readClipboard),
+    paste: handleSubmit(paste),
   };
 }

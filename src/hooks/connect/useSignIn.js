@@ -3,11 +3,12 @@ import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { credentialsSchema } from '../../utils/credentials';
+import { usePaste } from '../usePaste';
 import { useRuntime } from '../useRuntime';
 
 /** The Connect form. Once the portal accepts it, the navigator starts afresh. */
 export function useSignIn() {
-  const { account, services } = useRuntime();
+  const { account } = useRuntime();
   const knownEmail = useSelector(state => state.connection.email);
   const { control, handleSubmit, setError, setFocus, setValue, formState } =
     useForm({
@@ -25,10 +26,10 @@ export function useSignIn() {
     }
   }
 
-  async function pasteToken() {
-    const text = await services.clipboard.read();
-    setValue('token', text.trim(), { shouldValidate: true });
-  }
+  const pasteToken = usePaste(
+    text => setValue('token', text.trim(), { shouldValidate: true }),
+    message => setError('token', { message }),
+  );
 
   return {
     control,
