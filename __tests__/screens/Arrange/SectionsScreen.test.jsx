@@ -6,12 +6,12 @@ import {
 import { aDashboard, outlineOf } from '../../../test/dashboards';
 import { openApp, tap, type } from '../../../test/openApp';
 import { happen } from '../../../test/phone';
+import { visit } from '../../../test/settings';
 
 async function openSections(outline = { Power: ['A', 'B'], Tanks: [] }) {
   const phone = await openApp();
   await phone.dispatch(editDashboard(() => aDashboard(outline)));
-  await tap('More options');
-  await tap(screen.getByText('Sections'));
+  await visit('Sections');
   return phone;
 }
 

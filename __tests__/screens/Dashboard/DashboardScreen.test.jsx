@@ -6,6 +6,7 @@ import { SCREENS } from '../../../src/navigation/screens';
 import { openApp, tap } from '../../../test/openApp';
 import { aPanel } from '../../../test/panels';
 import { happen, pass } from '../../../test/phone';
+import { visit } from '../../../test/settings';
 
 const limits = { critLow: 15, warnLow: 30 };
 const charge = aPanel(limits);
@@ -18,11 +19,6 @@ const routeOf = name => screen.UNSAFE_getByType(SCREENS[name]).props.route;
 
 const send = ({ portal }, panel, value) =>
   happen(() => portal.setValue(VAN.siteId, panel.readingId, value));
-
-async function chooseFromMenu(name) {
-  await tap('More options');
-  await tap(screen.getByRole('menuitem', { name }));
-}
 
 describe('a panel', () => {
   test('opens its detail on a tap', async () => {
@@ -44,13 +40,20 @@ describe('a panel', () => {
     expect(third).toBeGreaterThan(2 * first);
   });
 
-  test('enters edit mode with a haptic on a long press', async () => {
+  test('enters edit mode on a long press', async () => {
+    await openApp({ panels });
+
+    await happen(() => fireEvent(firstPanel(), 'longPress'));
+
+    expect(routeOf('Arrange').params).toEqual({ panelId: charge.id });
+  });
+
+  test('gives a haptic on a long press', async () => {
     const { services } = await openApp({ panels });
     services.haptics.played.length = 0;
 
     await happen(() => fireEvent(firstPanel(), 'longPress'));
 
-    expect(routeOf('Arrange').params).toEqual({ panelId: charge.id });
     expect(services.haptics.played).toEqual(['tap']);
   });
 
@@ -160,7 +163,7 @@ describe('More options', () => {
   ])('leads to %s', async (item, route) => {
     await openApp({ settings: { weatherEnabled: true } });
 
-    await chooseFromMenu(item);
+    await visit(item);
 
     expect(routeOf(route).name).toBe(route);
   });
@@ -179,7 +182,7 @@ describe('More options', () => {
     const width = () => StyleSheet.flatten(firstPanel().props.style).width;
     const half = width();
 
-    await chooseFromMenu('Layout');
+    await visit('Layout');
     await tap(screen.getByRole('radio', { name: '1 column' }));
 
     expect(width()).toBeGreaterThan(2 * half);

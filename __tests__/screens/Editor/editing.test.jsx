@@ -48,13 +48,21 @@ beforeAll(() => {
 afterEach(() => moveKeyboard('keyboardDidHide'));
 
 describe('Save', () => {
-  test('gives a haptic and returns to the Dashboard', async () => {
+  test('gives a haptic', async () => {
     const phone = await editCoolBox();
     await type('Label', 'Galley');
 
     await tap('Save');
 
     expect(phone.services.haptics.played).toContain('success');
+  });
+
+  test('returns to the Dashboard', async () => {
+    await editCoolBox();
+    await type('Label', 'Galley');
+
+    await tap('Save');
+
     expect(isOnDashboard()).toBe(true);
   });
 

@@ -8,6 +8,7 @@ import { CABIN, VAN } from '../../../dev/portal';
 import { MINUTE, SECOND } from '../../../src/config/constants';
 import { openApp, tap } from '../../../test/openApp';
 import { happen, pass } from '../../../test/phone';
+import { visit } from '../../../test/settings';
 
 const SOLAR = 'system/0/Dc/Pv/Power';
 const NO_RECORDS = { body: { success: true, records: {} } };
@@ -21,8 +22,7 @@ const isFollowing = (portal, id) =>
   portal.subscriptions().some(topic => topic.endsWith(id));
 
 async function goToEnergy() {
-  await tap('More options');
-  await tap(screen.getByRole('menuitem', { name: 'Energy' }));
+  await visit('Energy');
   await pass(5 * SECOND);
   await pass();
 }
@@ -187,13 +187,21 @@ describe('Days', () => {
     expect(screen.getByText('Wed 9 Jun')).toBeOnTheScreen();
   });
 
-  test('says so when the portal has neither history nor forecast', async () => {
+  test('says so when the portal has no history', async () => {
     const { portal } = await openEnergy();
     portal.answerNext('/stats', NO_RECORDS, Infinity);
 
     await show('Days');
 
     expect(screen.getByText('No energy history')).toBeOnTheScreen();
+  });
+
+  test('says so when the portal has no forecast', async () => {
+    const { portal } = await openEnergy();
+    portal.answerNext('/stats', NO_RECORDS, Infinity);
+
+    await show('Days');
+
     expect(screen.getByText(/has no solar forecast/)).toBeOnTheScreen();
   });
 
@@ -230,13 +238,27 @@ describe('Days', () => {
 });
 
 describe('Nights', () => {
-  test('lists seven nights beside the charge now, from one request', async () => {
-    const { portal } = await openEnergy();
+  test('shows the charge now', async () => {
+    await openEnergy();
 
     await show('Nights');
 
     expect(screen.getByLabelText(/^Charge now, 82 %/)).toBeOnTheScreen();
+  });
+
+  test('lists seven nights', async () => {
+    await openEnergy();
+
+    await show('Nights');
+
     expect(screen.getAllByLabelText(/^Night of .* points$/)).toHaveLength(7);
+  });
+
+  test('takes one request', async () => {
+    const { portal } = await openEnergy();
+
+    await show('Nights');
+
     expect(statsRequests(portal)).toHaveLength(1);
   });
 

@@ -18,10 +18,15 @@ async function openSettings(options) {
   return phone;
 }
 
-test('Settings names the account and the package’s version', async () => {
+test('Settings names the account', async () => {
   await openSettings();
 
   expect(screen.getByText(LOGINS.one.email)).toBeOnTheScreen();
+});
+
+test('Settings names the package’s version', async () => {
+  await openSettings();
+
   expect(screen.getByText(`Driftwatt ${version}`)).toBeOnTheScreen();
 });
 

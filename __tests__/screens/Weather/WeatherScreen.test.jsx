@@ -225,10 +225,15 @@ describe('the installation’s position', () => {
 });
 
 describe('with location denied', () => {
-  test('the installation still shows, and the phone is not located', async () => {
-    const { services } = await openWeather({ isAllowed: false });
+  test('the installation still shows', async () => {
+    await openWeather({ isAllowed: false });
 
     expect(screen.getByTestId('map-marker-installation')).toBeOnTheScreen();
+  });
+
+  test('the phone is not located', async () => {
+    const { services } = await openWeather({ isAllowed: false });
+
     expect(services.location.calls).toBe(0);
   });
 
