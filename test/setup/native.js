@@ -23,3 +23,30 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(100),
   };
 });
+
+// Sortables follows a scroll view by its native tag, which the preset's one lacks.
+require('react-native').ScrollView.prototype.getScrollableNode = () => 1;
+
+// What a library causes by itself. The same words still print for our own code.
+const LIBRARY_WARNINGS = [
+  {
+    library: 'react-native-sortables',
+    words: 'Dependencies should only be used on the web',
+  },
+  {
+    library: 'react-native-modal',
+    words: 'InteractionManager has been deprecated',
+  },
+];
+
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  const { stack } = new Error();
+  const isKnown = LIBRARY_WARNINGS.some(
+    ({ library, words }) =>
+      String(message).includes(words) && stack.includes(library),
+  );
+  if (!isKnown) {
+    printWarning(message, ...details);
+  }
+};
