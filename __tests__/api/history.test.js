@@ -1,4 +1,4 @@
-import { fetchHistory } from '../../src/api/history';
+import { fetchLoggedPoints } from '../../src/api/history';
 import { knownAttribute } from '../../src/api/knownAttributes';
 import { PortalError } from '../../src/api/PortalError';
 import { DAY } from '../../src/config/constants';
@@ -13,7 +13,7 @@ const FRIDGE = 'temperature/24/Temperature';
 const REFUSED = new PortalError('refused');
 
 function historyOf(readingId, get, { unit, days = 1, points = 96 } = {}) {
-  return fetchHistory(
+  return fetchLoggedPoints(
     get,
     { siteId: 7 },
     {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describeReading } from '../../src/utils/describeReading';
 import {
-  formatDuration,
+  durationLabel,
   formatValue,
   valueLabel,
 } from '../../src/utils/formatValue';
@@ -62,7 +62,7 @@ test.each([
   [863999.9, '10 d'],
   [-7200, '-2 h'],
 ])('%d seconds read "%s"', (seconds, text) => {
-  expect(formatDuration(seconds)).toBe(text);
+  expect(durationLabel(seconds)).toBe(text);
 });
 
 test("a coordinate has five decimals, whatever the panel's are", () => {

@@ -21,7 +21,7 @@ const GRAPH_GONE = ['refused', 'unreadable', 'failed'];
  * broker's unit, oldest first. `query` is `{attribute, info, start, end,
  * points}`, where `points` is the most that the caller can show.
  */
-export async function fetchHistory(get, installation, query) {
+export async function fetchLoggedPoints(get, installation, query) {
   const series = await fetchGraph(get, installation, query).catch(error => {
     if (!GRAPH_GONE.includes(error.kind)) {
       throw error;

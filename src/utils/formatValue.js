@@ -23,13 +23,13 @@ function twoParts(large, largeUnit, small, smallUnit) {
 }
 
 /** "4 d 6 h", "3 h 20 min", "45 min" or "30 s". */
-export function formatDuration(seconds) {
+export function durationLabel(seconds) {
   if (!Number.isFinite(seconds)) {
     return NO_VALUE;
   }
   const total = Math.round(seconds);
   if (total < 0) {
-    return `-${formatDuration(-total)}`;
+    return `-${durationLabel(-total)}`;
   }
   if (total >= DAY_SECONDS) {
     return twoParts(
@@ -114,7 +114,7 @@ export function formatValue(value, info, options) {
   }
   switch (info.format) {
     case 'duration':
-      return unitless(formatDuration(value));
+      return unitless(durationLabel(value));
     case 'state':
       return unitless(stateWord(Number(value), info.states));
     case 'flags':

@@ -9,9 +9,9 @@ import Tappable from '../common/Tappable';
 
 const STEPS = [
   'Sign in to the VRM portal in a browser.',
-  'Open Preferences.',
-  'Open Integrations, then Access tokens.',
-  'Press Add.',
+  'Go to your Preferences.',
+  'Under Integrations, choose Access tokens.',
+  'Press Add to start a new token.',
   'Name the token, leave its expiry empty and press Create token.',
   'Copy it at once, since it is shown only once, and paste it here.',
 ];

@@ -1,5 +1,5 @@
 import { useAlertPermission } from '../../hooks/alerts/useAlertPermission';
-import { formatDuration } from '../../utils/formatValue';
+import { durationLabel } from '../../utils/formatValue';
 import { canAlert } from '../../utils/panelOptions';
 import AlertLimitsNote from '../alerts/AlertLimitsNote';
 import Card from '../common/Card';
@@ -13,7 +13,7 @@ const HOLD_SECONDS = [0, 30, 60, 300];
 function holdChoices(current) {
   return [...new Set([...HOLD_SECONDS, current])]
     .sort((a, b) => a - b)
-    .map(value => ({ value, label: value ? formatDuration(value) : 'None' }));
+    .map(value => ({ value, label: value ? durationLabel(value) : 'None' }));
 }
 
 function nothingToAlertOn({ hasLimits, states }) {

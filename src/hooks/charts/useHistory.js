@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { fetchHistory } from '../../api/history';
+import { fetchLoggedPoints } from '../../api/history';
 import { MINUTE, SECOND } from '../../config/constants';
 import { chartSeries } from '../../utils/chart/series';
 import { useNow } from '../useNow';
@@ -30,7 +30,7 @@ export function useHistory(readingId, { span, freshFor }, columns) {
         end,
         points: columns,
       };
-      return { end, points: await fetchHistory(get, installation, query) };
+      return { end, points: await fetchLoggedPoints(get, installation, query) };
     },
     {
       enabled: isLogged && isFocused,

@@ -1,5 +1,5 @@
 import { SECOND } from '../../config/constants';
-import { formatDuration, valueLabel } from '../formatValue';
+import { durationLabel, valueLabel } from '../formatValue';
 import { isLocation } from '../readingId';
 import { crossedLimit } from '../thresholds';
 
@@ -42,7 +42,7 @@ export function silenceReport(silentFor) {
     ? watchReport('Installation reporting again')
     : watchReport(
         'Installation silent',
-        `No upload for ${formatDuration(silentFor / SECOND)}, so nothing is being checked. Look at its power and internet.`,
+        `No upload for ${durationLabel(silentFor / SECOND)}, so nothing is being checked. Look at its power and internet.`,
       );
 }
 
