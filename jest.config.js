@@ -23,7 +23,9 @@ const shared = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, a suite's first test also waits for Babel.
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     {
       ...shared,

@@ -25,6 +25,8 @@ function throughBadDays({ afterEachFault, atTheEnd }) {
         await atTheEnd?.(day);
       } finally {
         screen.unmount();
+        // React Native's mocks record their calls, which would keep every day's app alive.
+        jest.clearAllMocks();
       }
     }),
     { numRuns: DAYS },
