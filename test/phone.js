@@ -3,6 +3,7 @@ import { LOGINS } from '../dev/logins';
 import { createSimulatedPortal } from '../dev/portal';
 import { createStandIns } from '../dev/standIns';
 import { createPortalClient } from '../src/api/portalClient';
+import { SECOND } from '../src/config/constants';
 import { createBroker } from '../src/services/feed/broker';
 import { createRuntime } from '../src/store/runtime';
 import { selectReading } from '../src/store/selectors/readings';
@@ -29,6 +30,12 @@ export async function happen(event) {
     event();
   });
   await pass();
+}
+
+/** Restarts with a keystore that keeps failing, and waits until the app says so. */
+export async function restartWithoutKeystore(phone) {
+  await phone.restart(({ services }) => services.keystore.setLocked(true));
+  await pass(10 * SECOND);
 }
 
 /**

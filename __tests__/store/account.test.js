@@ -3,7 +3,12 @@ import { BOAT, VAN } from '../../dev/portal';
 import { MINUTE, SECOND } from '../../src/config/constants';
 import { selectPanels } from '../../src/store/slices/dashboards';
 import { aPanel } from '../../test/panels';
-import { happen, pass, startPhone } from '../../test/phone';
+import {
+  happen,
+  pass,
+  restartWithoutKeystore,
+  startPhone,
+} from '../../test/phone';
 
 const CHARGE = 'battery/256/Soc';
 const panels = [aPanel()];
@@ -65,6 +70,44 @@ describe('the keystore', () => {
 
     await phone.restart(({ services }) => services.keystore.failNextRead());
     await pass(3 * SECOND);
+
+    expect(phone.status()).toBe('live');
+  });
+
+  test('that keeps failing makes the status Stale', async () => {
+    const phone = await startPhone({ panels });
+
+    await restartWithoutKeystore(phone);
+
+    expect(phone.status()).toBe('stale');
+  });
+
+  test('that keeps failing is named as the reason why a request fails', async () => {
+    const phone = await startPhone({ panels });
+
+    await restartWithoutKeystore(phone);
+
+    await expect(phone.scan()).rejects.toThrow(/could not read/);
+  });
+
+  test('that works again brings the feed back without a sign-in', async () => {
+    const phone = await startPhone({ panels });
+    await restartWithoutKeystore(phone);
+
+    phone.services.keystore.setLocked(false);
+    await pass(3 * SECOND);
+
+    expect(phone.status()).toBe('live');
+  });
+
+  test('whose entry is damaged takes a new sign-in', async () => {
+    const phone = await startPhone({ panels });
+    await phone.restart(({ services }) => {
+      services.keystore.get = () => Promise.reject(new Error('Bad padding'));
+    });
+    await pass(10 * SECOND);
+
+    await happen(() => phone.runtime.account.signIn(LOGINS.one));
 
     expect(phone.status()).toBe('live');
   });

@@ -3,7 +3,7 @@ import { connectionStatus } from '../../src/utils/connectionStatus';
 
 const anyLink = fc.record({
   isOnline: fc.boolean(),
-  isRejected: fc.boolean(),
+  tokenProblem: fc.constantFrom(null, 'rejected', 'unreadable'),
   feed: fc.constantFrom('connecting', 'live', 'silent', 'down'),
   poll: fc.constantFrom('idle', 'recent', 'old', 'failed', 'unreachable'),
 });
@@ -31,12 +31,15 @@ test('with no network it is always Offline', () => {
   );
 });
 
-test('with a rejected token it never claims to be getting data', () => {
-  fc.assert(
-    fc.property(anyLink, link => {
-      expect(['stale', 'offline']).toContain(
-        connectionStatus({ ...link, isRejected: true }),
-      );
-    }),
-  );
-});
+test.each(['rejected', 'unreadable'])(
+  'with the token %s it never claims to be getting data',
+  tokenProblem => {
+    fc.assert(
+      fc.property(anyLink, link => {
+        expect(['stale', 'offline']).toContain(
+          connectionStatus({ ...link, tokenProblem }),
+        );
+      }),
+    );
+  },
+);

@@ -1,5 +1,8 @@
+import { TOKEN_PROBLEMS } from '../utils/statusWords';
+
 const MESSAGES = {
   rejected: 'Token or e-mail rejected',
+  noToken: TOKEN_PROBLEMS.unreadable,
   offline: 'Offline – check connection',
   refused: 'The portal does not share this with your account',
   busy: 'The portal is busy – try again in a minute',

@@ -1,7 +1,7 @@
 import { fetchInstallations, fetchUser } from '../api/account';
 import { endpoints } from '../api/endpoints';
 import { PortalError } from '../api/PortalError';
-import { selectCanAskPortal } from './selectors/status';
+import { selectCanAskPortal, selectTokenProblem } from './selectors/status';
 import { signedIn, tokenRejected } from './slices/connection';
 import { tokenLoaded } from './slices/session';
 
@@ -39,6 +39,9 @@ export function createAccount({
   /** The `get(path, params)` that the functions in api/ take. */
   function reader(signal) {
     return async (path, params) => {
+      if (selectTokenProblem(store.getState()) === 'unreadable') {
+        throw new PortalError('noToken');
+      }
       if (!token || !selectCanAskPortal(store.getState())) {
         throw new PortalError('rejected');
       }

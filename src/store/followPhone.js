@@ -1,9 +1,14 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { SECOND } from '../config/constants';
 import { dropOldReplies } from './queryClient';
-import { activityChanged, networkChanged } from './slices/session';
+import {
+  activityChanged,
+  networkChanged,
+  tokenReadFailed,
+} from './slices/session';
 
 const KEYSTORE_RETRY_AFTER = 2 * SECOND;
+const KEYSTORE_TRIES_BEFORE_TELLING = 4;
 
 /** Tells the store and React Query when the app wakes or sleeps, and when the network changes. */
 export function followPhone({
@@ -16,10 +21,14 @@ export function followPhone({
   let keystoreRetry = null;
 
   // The keystore fails now and then, and before the phone's first unlock.
-  function loadTokenPatiently() {
+  function loadTokenPatiently(tries = 1) {
     account.loadToken().catch(() => {
+      if (tries === KEYSTORE_TRIES_BEFORE_TELLING) {
+        store.dispatch(tokenReadFailed());
+      }
       if (store.getState().session.isActive) {
-        keystoreRetry = setTimeout(loadTokenPatiently, KEYSTORE_RETRY_AFTER);
+        const tryAgain = () => loadTokenPatiently(tries + 1);
+        keystoreRetry = setTimeout(tryAgain, KEYSTORE_RETRY_AFTER);
       }
     });
   }

@@ -4,11 +4,11 @@
  * feed: 'connecting' | 'live' | 'silent' | 'down'
  * poll: 'idle' | 'recent' | 'old' | 'failed' | 'unreachable'
  */
-export function connectionStatus({ isOnline, isRejected, feed, poll }) {
+export function connectionStatus({ isOnline, tokenProblem, feed, poll }) {
   if (!isOnline || (feed === 'down' && poll === 'unreachable')) {
     return 'offline';
   }
-  if (isRejected) {
+  if (tokenProblem) {
     return 'stale';
   }
   if (feed === 'live') {

@@ -9,6 +9,11 @@ export const STATUSES = {
   connecting: { word: 'Connecting', icon: 'timer-sand', ink: 'onHeroMuted' },
 };
 
+export const TOKEN_PROBLEMS = {
+  rejected: 'Your access token was rejected',
+  unreadable: 'This phone could not read your saved access token',
+};
+
 /** When the newest data was measured, in words. Live data needs no time. */
 export function lastUpdateText(status, measuredAt, now) {
   if (status === 'live') {
@@ -43,9 +48,9 @@ export function explainStatus(facts) {
   }
 }
 
-function staleCause({ isRejected, pollProblem }) {
-  if (isRejected) {
-    return 'The portal no longer accepts your access token.';
+function staleCause({ tokenProblem, pollProblem }) {
+  if (tokenProblem) {
+    return `${TOKEN_PROBLEMS[tokenProblem]}.`;
   }
   return pollProblem
     ? `${pollProblem}.`

@@ -11,7 +11,7 @@ import {
 } from '../../../test/alerts';
 import { openApp, tap } from '../../../test/openApp';
 import { aPanel } from '../../../test/panels';
-import { happen, pass } from '../../../test/phone';
+import { happen, pass, restartWithoutKeystore } from '../../../test/phone';
 
 const openAlerts = phone =>
   happen(() =>
@@ -35,6 +35,15 @@ describe('the Alerts screen', () => {
     await openAlerts(phone);
 
     expect(heading('Watching Camper van')).toBeOnTheScreen();
+  });
+
+  test('does not claim to watch while the token cannot be read', async () => {
+    const phone = await openApp({ panels: [CHARGE] });
+    await restartWithoutKeystore(phone);
+
+    await openAlerts(phone);
+
+    expect(heading('Not watching Camper van')).toBeOnTheScreen();
   });
 
   test('says that background checks can be hours apart', async () => {

@@ -5,7 +5,7 @@ import { MINUTE, SECOND } from '../../../src/config/constants';
 import { SCREENS } from '../../../src/navigation/screens';
 import { openApp, tap } from '../../../test/openApp';
 import { aPanel } from '../../../test/panels';
-import { happen, pass } from '../../../test/phone';
+import { happen, pass, restartWithoutKeystore } from '../../../test/phone';
 import { visit } from '../../../test/settings';
 
 const limits = { critLow: 15, warnLow: 30 };
@@ -272,4 +272,24 @@ test('saved data that could not be read is reported', async () => {
   );
 
   expect(screen.getByText(/could not be read/)).toBeOnTheScreen();
+});
+
+describe('a saved token that cannot be read', () => {
+  test('is reported as that, and not as rejected', async () => {
+    const phone = await openApp({ panels });
+
+    await restartWithoutKeystore(phone);
+
+    expect(screen.getByText(/could not read your saved/)).toBeOnTheScreen();
+    expect(screen.queryByText(/rejected/)).toBeNull();
+  });
+
+  test('leads back to Connect', async () => {
+    const phone = await openApp({ panels });
+    await restartWithoutKeystore(phone);
+
+    await tap('Reconnect');
+
+    expect(screen.getByLabelText('Access token')).toBeOnTheScreen();
+  });
 });

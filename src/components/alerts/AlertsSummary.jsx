@@ -18,7 +18,7 @@ export default function AlertsSummary({ now, onReconnect }) {
       {alarms.map(alarm => (
         <AlarmCard key={alarm.key} alarm={alarm} now={now} />
       ))}
-      {coverage.isRejected && (
+      {coverage.tokenProblem && (
         <Notice tone="critical" action="Reconnect" onAction={onReconnect}>
           Alerts need a new access token.
         </Notice>

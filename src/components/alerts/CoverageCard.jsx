@@ -1,14 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { countOf } from '../../utils/countOf';
 import { formatAge } from '../../utils/formatTime';
+import { TOKEN_PROBLEMS } from '../../utils/statusWords';
 import Card from '../common/Card';
 import IconLine from '../common/IconLine';
 import AlertLimitsNote from './AlertLimitsNote';
 
 /** What is watched, when it was last checked, and what alerts cannot promise. */
 export default function CoverageCard({ coverage, now }) {
-  const { installationName, isRejected, feedOnlyCount } = coverage;
-  const verb = isRejected ? 'Not watching' : 'Watching';
+  const { installationName, tokenProblem, feedOnlyCount } = coverage;
+  const verb = tokenProblem ? 'Not watching' : 'Watching';
   return (
     <Card title={`${verb} ${installationName}`} style={styles.card}>
       <IconLine icon="bell-outline">{watchedWords(coverage)}</IconLine>
@@ -24,9 +25,9 @@ export default function CoverageCard({ coverage, now }) {
   );
 }
 
-function watchedWords({ isRejected, panelCount, hasOtherInstallations }) {
-  if (isRejected) {
-    return 'The portal no longer accepts your token.';
+function watchedWords({ tokenProblem, panelCount, hasOtherInstallations }) {
+  if (tokenProblem) {
+    return `${TOKEN_PROBLEMS[tokenProblem]}.`;
   }
   const watched =
     panelCount === 0

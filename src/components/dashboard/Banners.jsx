@@ -1,22 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useRuntime } from '../../hooks/useRuntime';
-import { selectIsRejected } from '../../store/slices/connection';
+import { selectTokenProblem } from '../../store/selectors/status';
+import { TOKEN_PROBLEMS } from '../../utils/statusWords';
 import AlarmBanner from '../alerts/AlarmBanner';
 import Notice from '../common/Notice';
 
 /** Whatever needs the owner's attention, above the panels. */
 export default function Banners({ onReconnect }) {
   const { saveNow } = useRuntime();
-  const isRejected = useSelector(selectIsRejected);
+  const tokenProblem = useSelector(selectTokenProblem);
   const isUnsaved = useSelector(state => state.session.hasUnsavedChanges);
   const hasUnread = useSelector(state => state.session.hasUnreadRecords);
 
   return (
     <View style={styles.banners}>
-      {isRejected && (
+      {tokenProblem && (
         <Notice tone="critical" action="Reconnect" onAction={onReconnect}>
-          Your access token was rejected, so values have stopped. Your dashboard
+          {TOKEN_PROBLEMS[tokenProblem]}, so values have stopped. Your dashboard
           is kept.
         </Notice>
       )}

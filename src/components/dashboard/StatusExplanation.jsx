@@ -1,6 +1,5 @@
 import { useSelector } from 'react-redux';
-import { selectStatus } from '../../store/selectors/status';
-import { selectIsRejected } from '../../store/slices/connection';
+import { selectStatus, selectTokenProblem } from '../../store/selectors/status';
 import { explainStatus } from '../../utils/statusWords';
 import Question from '../common/Question';
 
@@ -10,7 +9,7 @@ export default function StatusExplanation({ title, onClose }) {
     explainStatus({
       status: selectStatus(state),
       isOnline: state.session.isOnline,
-      isRejected: selectIsRejected(state),
+      tokenProblem: selectTokenProblem(state),
       pollProblem: state.live.pollProblem,
       pollSeconds: state.settings.pollSeconds,
       dataSaver: state.settings.dataSaver,

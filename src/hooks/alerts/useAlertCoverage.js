@@ -4,12 +4,10 @@ import {
   selectFeedOnlyAlertCount,
   selectHasSomethingToWatch,
 } from '../../store/alerts/selectors';
+import { selectTokenProblem } from '../../store/selectors/status';
 import { selectLastCheck } from '../../store/slices/alertDelivery';
 import { selectPortalLog } from '../../store/slices/alerts';
-import {
-  selectInstallation,
-  selectIsRejected,
-} from '../../store/slices/connection';
+import { selectInstallation } from '../../store/slices/connection';
 
 /** What is being watched, and what stands in the way. */
 export function useAlertCoverage() {
@@ -19,7 +17,7 @@ export function useAlertCoverage() {
       hasOtherInstallations: state.connection.installations.length > 1,
       panelCount: selectAlertPanels(state).length,
       feedOnlyCount: selectFeedOnlyAlertCount(state),
-      isRejected: selectIsRejected(state),
+      tokenProblem: selectTokenProblem(state),
       isScheduled: selectHasSomethingToWatch(state),
       isBackgroundDenied: state.alertDelivery.isBackgroundDenied,
       isPortalLogRefused: selectPortalLog(state).isRefused,

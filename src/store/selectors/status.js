@@ -5,10 +5,19 @@ import { selectInstallation, selectIsRejected } from '../slices/connection';
 export function selectStatus(state) {
   return connectionStatus({
     isOnline: state.session.isOnline,
-    isRejected: selectIsRejected(state),
+    tokenProblem: selectTokenProblem(state),
     feed: state.live.feed,
     poll: state.live.poll,
   });
+}
+
+/** Why the token cannot be used: 'rejected' | 'unreadable' | null */
+export function selectTokenProblem(state) {
+  if (selectIsRejected(state)) {
+    return 'rejected';
+  }
+  const { hasTokenReadFailed, tokenRevision } = state.session;
+  return hasTokenReadFailed && tokenRevision === 0 ? 'unreadable' : null;
 }
 
 /** When the newest data was measured, never when it was fetched. Null with none. */
@@ -38,5 +47,5 @@ export function selectCanWatch(state) {
 
 /** False while the token is still being read from the keystore. */
 export function selectIsTokenSettled(state) {
-  return state.session.tokenRevision > 0 || selectIsRejected(state);
+  return state.session.tokenRevision > 0 || selectTokenProblem(state) !== null;
 }

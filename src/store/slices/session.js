@@ -15,6 +15,7 @@ export const session = createSlice({
     isOnline: true,
     /** Changes with the token, which stays out of the store. 0 without one. */
     tokenRevision: 0,
+    hasTokenReadFailed: false,
     /** Readings that open screens need besides the dashboard's, by asker. */
     watches: {},
   },
@@ -36,6 +37,9 @@ export const session = createSlice({
     },
     tokenLoaded(state) {
       state.tokenRevision += 1;
+    },
+    tokenReadFailed(state) {
+      state.hasTokenReadFailed = true;
     },
     watchSet(state, { payload: { askerId, readingIds } }) {
       state.watches[askerId] = readingIds;
@@ -65,6 +69,7 @@ export const {
   activityChanged,
   networkChanged,
   tokenLoaded,
+  tokenReadFailed,
   watchSet,
   watchEnded,
 } = session.actions;
