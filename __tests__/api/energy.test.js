@@ -23,7 +23,8 @@ async function steadyPortal(path, { type, interval, start, end }) {
   for (let at = start * 1000; at <= end * 1000; at += size) {
     Bc.push([at, Math.min(size, end * 1000 - at) / HOUR]);
   }
-  return { body: { records: type === 'kwh' ? { Bc } : {} } };
+  const bv = Bc.map(([at]) => [at, 13.2]);
+  return { body: { records: type === 'kwh' ? { Bc } : { bv } } };
 }
 
 async function yesterdayOf(get) {
@@ -31,8 +32,18 @@ async function yesterdayOf(get) {
   return day;
 }
 
-const hourly = (count, watts) =>
-  Array.from({ length: count }, (_, hour) => [YESTERDAY + hour * HOUR, watts]);
+const hourly = (count, mean) =>
+  Array.from({ length: count }, (_, hour) => [YESTERDAY + hour * HOUR, mean]);
+
+const anyDay = fc.nat(730).map(count => NOW + count * DAY);
+const anyZone = fc.constantFrom(
+  'America/Denver',
+  'America/Santiago',
+  'Australia/Lord_Howe',
+  'Asia/Kathmandu',
+  'Nowhere/Unknown',
+  null,
+);
 
 describe('days', () => {
   test('yield is all that left the panels, and use all that reached the loads', async () => {
@@ -106,7 +117,7 @@ describe('days', () => {
     expect((await yesterdayOf(get)).use.kWh).toBe(0.5);
   });
 
-  test('hours are not fetched while the counters agree with logged power', async () => {
+  test('hourly power is not fetched while the counters agree with logged power', async () => {
     const get = portalWith({
       'kwh/days': { Pb: [[YESTERDAY, 2.3]] },
       'custom/days': { Pdc: [[YESTERDAY, 100]] },
@@ -114,8 +125,35 @@ describe('days', () => {
 
     await yesterdayOf(get);
 
-    const intervals = get.mock.calls.map(([, query]) => query.interval);
-    expect(intervals).toEqual(['days', 'days']);
+    const hourlyCodes = get.mock.calls
+      .map(([, query]) => query)
+      .filter(({ interval }) => interval === 'hours')
+      .map(({ attributeCodes }) => attributeCodes);
+    expect(hourlyCodes).toEqual([['bv']]);
+  });
+
+  test.each([
+    [24, 0],
+    [15, 9],
+  ])('a day with %i logged hours misses %i', async (logged, missing) => {
+    const get = portalWith({ 'custom/hours': { bv: hourly(logged, 13.2) } });
+
+    expect((await yesterdayOf(get)).missingHours).toBe(missing);
+  });
+
+  test('an installation that logs no battery voltage has no missing hours', async () => {
+    const get = portalWith({ 'kwh/days': { Pc: [[YESTERDAY, 1.5]] } });
+
+    expect((await yesterdayOf(get)).missingHours).toBe(0);
+  });
+
+  test('the hour that is still running is not missing', async () => {
+    const get = portalWith({ 'custom/hours': { bv: hourly(5, 13.2) } });
+    const now = YESTERDAY + 5.2 * HOUR;
+
+    const [today] = await fetchDays(get, SITE, { count: 1, now });
+
+    expect(today.missingHours).toBe(0);
   });
 
   test.each([
@@ -133,18 +171,8 @@ describe('days', () => {
   );
 
   test('in any zone and month, each day gets exactly its own hours', async () => {
-    const day = fc.nat(730).map(count => NOW + count * DAY);
-    const zone = fc.constantFrom(
-      'America/Denver',
-      'America/Santiago',
-      'Australia/Lord_Howe',
-      'Asia/Kathmandu',
-      'Nowhere/Unknown',
-      null,
-    );
-
     await fc.assert(
-      fc.asyncProperty(day, zone, async (now, timeZone) => {
+      fc.asyncProperty(anyDay, anyZone, async (now, timeZone) => {
         const site = { ...SITE, timeZone };
 
         const days = await fetchDays(steadyPortal, site, { count: 30, now });
@@ -153,6 +181,19 @@ describe('days', () => {
         for (const { start, end, use } of days) {
           expect(use.kWh).toBeCloseTo((end - start) / HOUR, 2);
         }
+      }),
+      { numRuns: 40 },
+    );
+  });
+
+  test('in any zone and month, an unbroken log misses no hour', async () => {
+    await fc.assert(
+      fc.asyncProperty(anyDay, anyZone, async (now, timeZone) => {
+        const site = { ...SITE, timeZone };
+
+        const days = await fetchDays(steadyPortal, site, { count: 30, now });
+
+        expect(days.filter(day => day.missingHours !== 0)).toEqual([]);
       }),
       { numRuns: 40 },
     );

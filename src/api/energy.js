@@ -5,7 +5,12 @@ import {
   midnightOf,
   within,
 } from '../utils/energy/calendar';
-import { periodsOf, uncountedDays, withEnergy } from '../utils/energy/days';
+import {
+  periodsOf,
+  uncountedDays,
+  withEnergy,
+  withGaps,
+} from '../utils/energy/days';
 import { lastNights, withCharge } from '../utils/energy/nights';
 import { fetchStats } from './stats';
 
@@ -13,6 +18,8 @@ import { fetchStats } from './stats';
 // G grid, g generator; c consumers, b battery, g grid.
 const FLOW_CODES = { solar: ['Pc', 'Pb', 'Pg'], use: ['Pc', 'Bc', 'Gc', 'gc'] };
 const POWER_CODES = { solar: ['Pdc'], use: ['dc', 'a1', 'a2', 'a3'] };
+// The portal skips an hour without energy too, so only voltage shows a gap.
+const GAP_CODES = { voltage: ['bv'] };
 const NIGHT_CODES = {
   charge: ['bs'],
   solar: ['Pdc'],
@@ -20,28 +27,15 @@ const NIGHT_CODES = {
   generator: ['gs1'],
 };
 
-/** The last `count` days, oldest first, each with its `solar` and `use`. */
+/** The last `count` days, oldest first, each with its `solar`, `use` and `missingHours`. */
 export async function fetchDays(get, installation, { count, now }) {
   const ask = seriesReader(get, installation);
   const days = lastDays(count, now, installation.timeZone);
-  const periods = periodsOf(days);
-  const [counted, logged] = await Promise.all([
-    joined(periods.map(period => countedEnergy(ask, period))),
-    joined(periods.map(period => loggedEnergy(ask, period))),
+  const [measured, { voltage }] = await Promise.all([
+    daysWithEnergy(ask, days),
+    ask('custom', GAP_CODES, { start: days[0].start, end: now, bucket: HOUR }),
   ]);
-
-  const uncounted = uncountedDays(days, counted, logged);
-  if (uncounted.length === 0) {
-    return days.map(day => withEnergy(day, counted, logged));
-  }
-  // A day's mean power hides the hours that were not logged, so it can only
-  // raise the doubt. Hours settle it, at 24 times the data.
-  const { start } = uncounted[0];
-  const { end } = uncounted[uncounted.length - 1];
-  const hourly = await loggedEnergy(ask, { start, end, bucket: HOUR });
-  return days.map(day =>
-    withEnergy(day, counted, uncounted.includes(day) ? hourly : logged),
-  );
+  return measured.map(day => withGaps(day, voltage));
 }
 
 /** Today and tomorrow, each with the `hours`, `[{at, kWh}]`, of its solar forecast. */
@@ -84,6 +78,27 @@ function seriesReader(get, installation) {
       Object.keys(codes).map(name => [name, codes[name].flatMap(pointsOf)]),
     );
   };
+}
+
+async function daysWithEnergy(ask, days) {
+  const periods = periodsOf(days);
+  const [counted, logged] = await Promise.all([
+    joined(periods.map(period => countedEnergy(ask, period))),
+    joined(periods.map(period => loggedEnergy(ask, period))),
+  ]);
+
+  const uncounted = uncountedDays(days, counted, logged);
+  if (uncounted.length === 0) {
+    return days.map(day => withEnergy(day, counted, logged));
+  }
+  // A day's mean power hides the hours that were not logged, so it can only
+  // raise the doubt. Hours settle it, at 24 times the data.
+  const { start } = uncounted[0];
+  const { end } = uncounted[uncounted.length - 1];
+  const hourly = await loggedEnergy(ask, { start, end, bucket: HOUR });
+  return days.map(day =>
+    withEnergy(day, counted, uncounted.includes(day) ? hourly : logged),
+  );
 }
 
 async function countedEnergy(ask, period) {

@@ -5,9 +5,9 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 import { LOGINS } from '../../../dev/logins';
 import { CABIN, VAN } from '../../../dev/portal';
-import { MINUTE, SECOND } from '../../../src/config/constants';
+import { HOUR, MINUTE, SECOND } from '../../../src/config/constants';
 import { openApp, tap } from '../../../test/openApp';
-import { happen, pass } from '../../../test/phone';
+import { happen, pass, START_TIME } from '../../../test/phone';
 import { visit } from '../../../test/settings';
 
 const SOLAR = 'system/0/Dc/Pv/Power';
@@ -185,6 +185,33 @@ describe('Days', () => {
     );
 
     expect(screen.getByText('Wed 9 Jun')).toBeOnTheScreen();
+  });
+
+  describe('with nine hours of yesterday not logged', () => {
+    async function openDaysWithGap() {
+      const { portal } = await openEnergy();
+      const bv = Array.from({ length: 7 * 24 }, (_, hoursAgo) => hoursAgo)
+        .filter(hoursAgo => hoursAgo < 20 || hoursAgo >= 29)
+        .map(hoursAgo => [START_TIME - hoursAgo * HOUR, 13.2]);
+      portal.answerNext('=bv', { body: { success: true, records: { bv } } });
+      await show('Days');
+    }
+
+    test('that day says so', async () => {
+      await openDaysWithGap();
+
+      await tap('Earlier day');
+
+      expect(screen.getByText(/no log for 9 hours/)).toBeOnTheScreen();
+    });
+
+    test('the total says so', async () => {
+      await openDaysWithGap();
+
+      expect(
+        screen.getByLabelText(/^Use, .*, Last 7 days, 1 only in part$/),
+      ).toBeOnTheScreen();
+    });
   });
 
   test('says so when the portal has no history', async () => {

@@ -3,23 +3,32 @@ import { barLayout, dayAt } from '../../../src/utils/energy/barLayout';
 
 const BOX = { width: 256, height: 200, textScale: 1 };
 
-const layoutOf = yields =>
-  barLayout(
-    yields.map((kWh, start) => ({
-      start,
-      weekday: 'Mon',
-      date: '1 Jun',
-      solar: { kWh },
-      use: { kWh: null },
-    })),
-    BOX,
-  );
+const dayOf = (kWh, start) => ({
+  start,
+  weekday: 'Mon',
+  date: '1 Jun',
+  solar: { kWh },
+  use: { kWh: null },
+});
+
+const layoutOf = yields => barLayout(yields.map(dayOf), BOX);
 
 test('a day of zero has a bar, and a day without data a cross', () => {
   const layout = layoutOf([0, null]);
 
   expect(layout.bars.map(({ x }) => dayAt(layout, x))).toEqual([0]);
   expect(layout.blanks.map(x => dayAt(layout, x))).toEqual([1]);
+});
+
+test('only a day with missing hours has pale bars', () => {
+  const days = [0, 9].map((missingHours, start) => ({
+    ...dayOf(1, start),
+    missingHours,
+  }));
+
+  const { bars } = barLayout(days, BOX);
+
+  expect(bars.map(({ isPale }) => isPale)).toEqual([false, true]);
 });
 
 test('a touch beyond either edge reads the nearest day', () => {

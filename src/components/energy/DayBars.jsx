@@ -11,6 +11,11 @@ import { PART_LOOKS } from './looks';
 
 const crossAt = (x, y) => `M${x - 2.5},${y - 2.5} l5,5 m0,-5 l-5,5`;
 
+function opacityOf({ side, isPale, isGreyed }) {
+  const ofSide = isGreyed && side === 'use' ? 0.5 : 1;
+  return isPale ? 0.4 * ofSide : ofSide;
+}
+
 /** Draws a `barLayout`, without its words. */
 function DayBars({ layout, isGreyed }) {
   const { colors } = useTheme();
@@ -27,13 +32,13 @@ function DayBars({ layout, isGreyed }) {
           />
         ))}
       </Group>
-      {layout.bars.map(({ side, ...bar }) => (
+      {layout.bars.map(({ side, isPale, ...bar }) => (
         <RoundedRect
           key={bar.x}
           {...bar}
           r={Math.min(3, bar.width / 3)}
           color={isGreyed ? colors.outOfDate : PART_LOOKS[side].colour}
-          opacity={isGreyed && side === 'use' ? 0.5 : 1}
+          opacity={opacityOf({ side, isPale, isGreyed })}
         />
       ))}
       <Group color={colors.outline} style="stroke" strokeWidth={1.25}>

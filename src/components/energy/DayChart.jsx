@@ -4,9 +4,12 @@ import { useTheme } from 'react-native-paper';
 import { useCardWidth } from '../../hooks/layout/useCardWidth';
 import { useTextScale } from '../../hooks/layout/useTextScale';
 import { barLayout, dayAt } from '../../utils/energy/barLayout';
+import { isPartial } from '../../utils/energy/days';
+import { gapNote } from '../../utils/energy/dayWords';
 import AxisLabels from '../charts/AxisLabels';
 import ChartSurface from '../charts/ChartSurface';
 import { LARGEST_TEXT_SCALE } from '../charts/marks';
+import IconLine from '../common/IconLine';
 import MutedText from '../common/MutedText';
 import DayBars from './DayBars';
 import DayReadout from './DayReadout';
@@ -48,6 +51,16 @@ export default function DayChart({ days, isGreyed }) {
         <DayBars layout={layout} isGreyed={isGreyed} />
         <AxisLabels layout={layout} />
       </ChartSurface>
+      {isPartial(days[chosen]) && (
+        <IconLine icon="alert" ink="warning">
+          {gapNote(days[chosen])}
+        </IconLine>
+      )}
+      {days.some(isPartial) && (
+        <MutedText variant="bodySmall">
+          Faint bars mark a day that was logged only in part.
+        </MutedText>
+      )}
       {layout.blanks.length > 0 && (
         <MutedText variant="bodySmall">
           A cross marks a day without data.

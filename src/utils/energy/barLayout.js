@@ -2,7 +2,7 @@ import { scaleBand, scaleLinear } from 'd3-scale';
 import { clamp } from '../arithmetic';
 import { LABEL_GAP, LABEL_HEIGHT, widestLabel } from '../chart/layout';
 import { valueAxis } from '../chart/valueAxis';
-import { SIDES } from './days';
+import { isPartial, SIDES } from './days';
 
 const WEEK = 7;
 // In points, at the normal text size.
@@ -34,7 +34,13 @@ export function barLayout(days, { width, height, textScale }) {
       const barHeight = Math.max(SHORTEST_BAR, bottom - y(day[side].kWh));
       const x = slot(index) + place(side);
       const size = { width: place.bandwidth(), height: barHeight };
-      return { side, x, y: bottom - barHeight, ...size };
+      return {
+        side,
+        isPale: isPartial(day),
+        x,
+        y: bottom - barHeight,
+        ...size,
+      };
     });
   const bars = days.map(barsOf);
   const isNarrow = slot.bandwidth() < WEEKDAY_WIDTH * textScale;

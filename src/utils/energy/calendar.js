@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { HOUR } from '../../config/constants';
 
 /** The midnight that began the day of `at`. Without a known zone it is the phone's. */
 export function midnightOf(at, timeZone) {
@@ -30,4 +31,11 @@ export function lastDays(count, now, timeZone) {
 /** The points whose time lies in a period, which leaves out its `end`. */
 export function within(points, { start, end }) {
   return points.filter(({ at }) => at >= start && at < end);
+}
+
+/** How many of a period's whole hours have none of the hourly `points`. */
+export function hoursWithout(points, { start, end }) {
+  const wholeHours = Math.floor((end - start) / HOUR);
+  const logged = within(points, { start, end: start + wholeHours * HOUR });
+  return Math.max(0, wholeHours - logged.length);
 }

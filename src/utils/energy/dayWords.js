@@ -1,4 +1,6 @@
+import { countOf } from '../countOf';
 import { formatNumber, NO_VALUE } from '../formatValue';
+import { isPartial } from './days';
 
 /** "0.64 kWh", "≈ 12.3 kWh", "240 kWh" or a dash. */
 export function energyLabel({ kWh, isEstimate }) {
@@ -9,8 +11,16 @@ export function energyLabel({ kWh, isEstimate }) {
   return `${isEstimate ? '≈ ' : ''}${formatNumber(kWh, decimals)} kWh`;
 }
 
-export function dayTitle({ weekday, date, isOver }) {
-  return `${weekday} ${date}${isOver ? '' : ', so far'}`;
+export function dayTitle(day) {
+  const name = `${day.weekday} ${day.date}`;
+  if (!day.isOver) {
+    return `${name}, so far`;
+  }
+  return isPartial(day) ? `${name}, in part` : name;
+}
+
+export function gapNote({ missingHours }) {
+  return `The portal has no log for ${countOf(missingHours, 'hour')} of this day, so its figures may be too low.`;
 }
 
 function spokenEnergy({ kWh, isEstimate }) {
@@ -20,15 +30,20 @@ function spokenEnergy({ kWh, isEstimate }) {
 
 export function spokenDay(day) {
   const [solar, use] = [spokenEnergy(day.solar), spokenEnergy(day.use)];
-  return `${dayTitle(day)}: solar ${solar}, use ${use}`;
+  const figures = `${dayTitle(day)}: solar ${solar}, use ${use}`;
+  return isPartial(day) ? `${figures}. ${gapNote(day)}` : figures;
 }
 
 /** Says how many of the days a total covers. */
-export function coverageNote({ dayCount }, days) {
+export function coverageNote({ dayCount, partialCount }, days) {
   if (dayCount === 0) {
     return 'No data';
   }
-  return dayCount === days.length
-    ? `Last ${dayCount} days`
-    : `${dayCount} of ${days.length} days have data`;
+  const covered =
+    dayCount === days.length
+      ? `Last ${dayCount} days`
+      : `${dayCount} of ${days.length} days have data`;
+  return partialCount > 0
+    ? `${covered}, ${partialCount} only in part`
+    : covered;
 }

@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '../../config/constants';
 import { sum } from '../arithmetic';
-import { within } from './calendar';
+import { hoursWithout, within } from './calendar';
 
 /*
  * An energy log is `{solar, use}`, each a list of `{at, kWh}`. The portal has
@@ -75,12 +75,27 @@ export function withEnergy(day, counted, logged) {
   };
 }
 
-/** One side's `{kWh, isEstimate, dayCount}` over the days that have it. */
+/**
+ * A day with its `missingHours`, told by the hourly battery `voltage`. Without
+ * any voltage there is no telling, and none count as missing.
+ */
+export function withGaps(day, voltage) {
+  const missingHours = voltage.length > 0 ? hoursWithout(voltage, day) : 0;
+  return { ...day, missingHours };
+}
+
+/** Whether a day has figures, though only part of it was logged. */
+export function isPartial(day) {
+  return day.missingHours > 0 && SIDES.some(side => day[side].kWh !== null);
+}
+
+/** One side's `{kWh, isEstimate, dayCount, partialCount}` over the days that have it. */
 export function totalOf(days, side) {
-  const known = days.map(day => day[side]).filter(({ kWh }) => kWh !== null);
+  const known = days.filter(day => day[side].kWh !== null);
   return {
-    kWh: sumOfKnown(known.map(({ kWh }) => kWh)),
-    isEstimate: known.some(({ isEstimate }) => isEstimate),
+    kWh: sumOfKnown(known.map(day => day[side].kWh)),
+    isEstimate: known.some(day => day[side].isEstimate),
     dayCount: known.length,
+    partialCount: known.filter(isPartial).length,
   };
 }

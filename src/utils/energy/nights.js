@@ -1,5 +1,5 @@
 import { HOUR } from '../../config/constants';
-import { midnightOf, within } from './calendar';
+import { hoursWithout, midnightOf, within } from './calendar';
 
 const NIGHT_COUNT = 7;
 
@@ -117,11 +117,9 @@ function hasRise(hours) {
   );
 }
 
-function gapMarks({ start, end }, log) {
-  const wholeHours = Math.floor((end - start) / HOUR);
-  const logged = within(log.charge, { start, end: start + wholeHours * HOUR });
-  if (within(log.charge, { start, end }).length === 0) {
+function gapMarks(night, log) {
+  if (within(log.charge, night).length === 0) {
     return ['empty'];
   }
-  return logged.length < wholeHours ? ['gap'] : [];
+  return hoursWithout(log.charge, night) > 0 ? ['gap'] : [];
 }
