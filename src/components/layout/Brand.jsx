@@ -2,6 +2,7 @@ import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import logo from '../../../assets/logo.png';
 import { useIsKeyboardOpen } from '../../hooks/layout/useIsKeyboardOpen';
+import { useScreenSize } from '../../hooks/layout/useScreenSize';
 import Hero from './Hero';
 import HeroButton from './HeroButton';
 
@@ -14,8 +15,9 @@ const HEIGHT_FOR_WELCOME = 780;
  */
 export default function Brand({ onBack }) {
   const { colors } = useTheme();
-  const { height, fontScale } = useWindowDimensions();
-  const room = useIsKeyboardOpen() ? 0 : height / fontScale;
+  const { height } = useWindowDimensions();
+  const { scaledHeight } = useScreenSize();
+  const room = useIsKeyboardOpen() ? 0 : scaledHeight;
   const hasTagline = room >= HEIGHT_FOR_TAGLINE;
 
   return (
