@@ -125,11 +125,11 @@ describe('days', () => {
 
     await yesterdayOf(get);
 
-    const hourlyCodes = get.mock.calls
-      .map(([, query]) => query)
-      .filter(({ interval }) => interval === 'hours')
-      .map(({ attributeCodes }) => attributeCodes);
-    expect(hourlyCodes).toEqual([['bv']]);
+    expect(get.mock.calls.map(([, query]) => query)).toMatchObject([
+      { interval: 'days' },
+      { interval: 'days' },
+      { interval: 'hours', attributeCodes: ['bv'] },
+    ]);
   });
 
   test.each([
