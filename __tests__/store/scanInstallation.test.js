@@ -142,28 +142,25 @@ describe('absence', () => {
     expect(catalogOf(phone).devices['tank/20']).toBeUndefined();
   });
 
-  test('a renumbered device is listed under its new number', async () => {
+  async function restartAfterRenumbering() {
     const phone = await startPhone({
       scanned: true,
       panels: [aPanel({ readingId: LEVEL })],
     });
     await happen(() => phone.portal.renumberDevice(VAN.siteId, 'tank/20', 30));
-
     await phone.scan();
     await phone.restart();
+    return phone;
+  }
+
+  test('a renumbered device is listed under its new number', async () => {
+    const phone = await restartAfterRenumbering();
 
     expect(sourcesOf(phone, 'tank/30/Level')).toContain('broker');
   });
 
   test('the panel of a renumbered device is Unavailable after a restart', async () => {
-    const phone = await startPhone({
-      scanned: true,
-      panels: [aPanel({ readingId: LEVEL })],
-    });
-    await happen(() => phone.portal.renumberDevice(VAN.siteId, 'tank/20', 30));
-
-    await phone.scan();
-    await phone.restart();
+    const phone = await restartAfterRenumbering();
 
     expect(phone.reading(LEVEL).presence).toBe('unavailable');
   });

@@ -109,13 +109,17 @@ describe('the portal’s alarm log', () => {
     expect(notified(phone)).toEqual([]);
   });
 
-  test('notifies once of a new alarm', async () => {
+  async function afterAlarmCameAndWent() {
     const phone = await startWithLogRead(DATA_SAVER);
-
     const id = raise(phone, NO_SHORE);
     await pass(12 * MINUTE);
     clear(phone, id);
     await pass(2 * MINUTE);
+    return phone;
+  }
+
+  test('notifies once of a new alarm', async () => {
+    const phone = await afterAlarmCameAndWent();
 
     expect(notified(phone)).toEqual([
       'Camper van: AC input: Lost | Critical · System',
@@ -123,12 +127,7 @@ describe('the portal’s alarm log', () => {
   });
 
   test('logs the start and the end of a new alarm', async () => {
-    const phone = await startWithLogRead(DATA_SAVER);
-
-    const id = raise(phone, NO_SHORE);
-    await pass(12 * MINUTE);
-    clear(phone, id);
-    await pass(2 * MINUTE);
+    const phone = await afterAlarmCameAndWent();
 
     expect(loggedStates(phone)).toEqual(['critical', 'cleared']);
   });
