@@ -2,7 +2,7 @@ import { TOKEN_PROBLEMS } from '../utils/statusWords';
 
 const MESSAGES = {
   rejected: 'Token or e-mail rejected',
-  noToken: TOKEN_PROBLEMS.unreadable,
+  tokenUnreadable: TOKEN_PROBLEMS.unreadable,
   offline: 'Offline – check connection',
   refused: 'The portal does not share this with your account',
   busy: 'The portal is busy – try again in a minute',

@@ -40,7 +40,7 @@ export function createAccount({
   function reader(signal) {
     return async (path, params) => {
       if (selectTokenProblem(store.getState()) === 'unreadable') {
-        throw new PortalError('noToken');
+        throw new PortalError('tokenUnreadable');
       }
       if (!token || !selectCanAskPortal(store.getState())) {
         throw new PortalError('rejected');

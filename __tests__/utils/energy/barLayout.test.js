@@ -20,7 +20,7 @@ test('a day of zero has a bar, and a day without data a cross', () => {
   expect(layout.blanks.map(x => dayAt(layout, x))).toEqual([1]);
 });
 
-test('only a day with missing hours has pale bars', () => {
+test('only a day with missing hours has faint bars', () => {
   const days = [0, 9].map((missingHours, start) => ({
     ...dayOf(1, start),
     missingHours,
@@ -28,7 +28,7 @@ test('only a day with missing hours has pale bars', () => {
 
   const { bars } = barLayout(days, BOX);
 
-  expect(bars.map(({ isPale }) => isPale)).toEqual([false, true]);
+  expect(bars.map(({ isFaint }) => isFaint)).toEqual([false, true]);
 });
 
 test('a touch beyond either edge reads the nearest day', () => {

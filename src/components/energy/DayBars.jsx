@@ -11,9 +11,9 @@ import { PART_LOOKS } from './looks';
 
 const crossAt = (x, y) => `M${x - 2.5},${y - 2.5} l5,5 m0,-5 l-5,5`;
 
-function opacityOf({ side, isPale, isGreyed }) {
+function opacityOf({ side, isFaint, isGreyed }) {
   const ofSide = isGreyed && side === 'use' ? 0.5 : 1;
-  return isPale ? 0.4 * ofSide : ofSide;
+  return isFaint ? 0.4 * ofSide : ofSide;
 }
 
 /** Draws a `barLayout`, without its words. */
@@ -32,13 +32,13 @@ function DayBars({ layout, isGreyed }) {
           />
         ))}
       </Group>
-      {layout.bars.map(({ side, isPale, ...bar }) => (
+      {layout.bars.map(({ side, isFaint, ...bar }) => (
         <RoundedRect
           key={bar.x}
           {...bar}
           r={Math.min(3, bar.width / 3)}
           color={isGreyed ? colors.outOfDate : PART_LOOKS[side].colour}
-          opacity={opacityOf({ side, isPale, isGreyed })}
+          opacity={opacityOf({ side, isFaint, isGreyed })}
         />
       ))}
       <Group color={colors.outline} style="stroke" strokeWidth={1.25}>

@@ -36,7 +36,7 @@ export function barLayout(days, { width, height, textScale }) {
       const size = { width: place.bandwidth(), height: barHeight };
       return {
         side,
-        isPale: isPartial(day),
+        isFaint: isPartial(day),
         x,
         y: bottom - barHeight,
         ...size,
